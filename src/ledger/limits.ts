@@ -1,0 +1,7 @@
+// The stated limits of the product.
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_WHOLE_DIGITS = 15;
+export const MAX_DECIMAL_PLACES = 12;
+export const MAX_OPERATIONS = 500_000;
+export const MAX_FILE_MEGABYTES = 200;

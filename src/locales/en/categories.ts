@@ -1,0 +1,23 @@
+export const categories = {
+  title: 'Categories',
+  add: 'Add category',
+  newTitle: 'New category',
+  editTitle: 'Edit category',
+  addCommon: 'Add common categories',
+  common: {
+    groceries: 'Groceries',
+    eatingOut: 'Eating out',
+    transport: 'Transport',
+    home: 'Home',
+    utilities: 'Utilities',
+    health: 'Health',
+    shopping: 'Shopping',
+    leisure: 'Leisure',
+    travel: 'Travel',
+    gifts: 'Gifts',
+    fees: 'Fees',
+    salary: 'Salary',
+    interest: 'Interest',
+    otherIncome: 'Other income',
+  },
+};

@@ -1,0 +1,4 @@
+export const operations = {
+  empty: 'No operations yet. Tap + to add one.',
+  recentlyDeleted: 'Recently deleted',
+};

@@ -1,0 +1,34 @@
+// Spacing, radii, sizes and type.
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 24 } as const;
+
+export const RADIUS = { field: 8, card: 12, dialog: 16, sheet: 20, panel: 24, raised: 28, round: 999 } as const;
+
+export const SIZE = {
+  /** The least width and height of anything that can be tapped. */
+  touch: 44,
+  tabBar: 68,
+  addButton: 64,
+  /** The phone column in a wide browser window. */
+  column: 480,
+  /** What a tab's list leaves free at its end, above the bottom inset, to scroll clear of the tab bar and add button. */
+  tabClearance: 176,
+} as const;
+
+/** K2D lacks Cyrillic and most Greek, so what users type never takes the `figure` variants. */
+export const TYPE = {
+  caption: { fontSize: 12 },
+  label: { fontSize: 14 },
+  labelStrong: { fontSize: 14, fontWeight: '600' },
+  body: { fontSize: 16 },
+  bodyStrong: { fontSize: 16, fontWeight: '600' },
+  heading: { fontSize: 18, fontWeight: '600' },
+  title: { fontSize: 20, fontWeight: '600' },
+  display: { fontSize: 24, fontWeight: '700' },
+  figureSmall: { fontSize: 14, fontFamily: 'K2D_400Regular' },
+  figure: { fontSize: 16, fontFamily: 'K2D_600SemiBold' },
+  figureLarge: { fontSize: 20, fontFamily: 'K2D_600SemiBold' },
+  figureTotal: { fontSize: 24, fontFamily: 'K2D_600SemiBold' },
+  figureHero: { fontSize: 32, fontFamily: 'K2D_600SemiBold' },
+} as const;
+
+export type TextVariant = keyof typeof TYPE;

@@ -1,0 +1,44 @@
+// The root: loads what the first screen needs, then draws it inside the providers.
+import { K2D_400Regular } from '@expo-google-fonts/k2d/400Regular';
+import { K2D_600SemiBold } from '@expo-google-fonts/k2d/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './src/components/CrashGuard';
+import { OverlayHost } from './src/components/overlay/OverlayHost';
+import { Palette } from './src/context/Palette';
+import { Gate } from './src/navigation/Gate';
+import { PhoneColumn } from './src/navigation/PhoneColumn';
+import { preferences } from './src/services/preferences';
+import { store } from './src/services/store';
+
+void preventAutoHideAsync();
+
+export default function App(): ReactNode {
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    // The app works without its fonts or its chosen theme, so neither failure stops it.
+    const fonts = loadAsync({ K2D_400Regular, K2D_600SemiBold, ...Ionicons.font });
+    void Promise.allSettled([store.open(), preferences.load(), fonts]).then(() => setLoaded(true));
+  }, []);
+  useEffect(() => {
+    if (loaded) hide();
+  }, [loaded]);
+
+  if (!loaded) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Palette>
+        <PhoneColumn>
+          <CrashGuard>
+            <OverlayHost>
+              <Gate />
+            </OverlayHost>
+          </CrashGuard>
+        </PhoneColumn>
+      </Palette>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OptionPicker, type OptionPickerProps } from './OptionPicker';
+
+export type SelectTriggerProps<T extends string> = OptionPickerProps<T> & { children: ReactNode };
+
+/** Makes its children open the platform's picker, which lies unseen on top of them. */
+export function SelectTrigger<T extends string>({ children, ...picker }: SelectTriggerProps<T>): ReactNode {
+  return (
+    <View>
+      <View aria-hidden>{children}</View>
+      <OptionPicker {...picker} style={styles.unseen} />
+    </View>
+  );
+}
+
+// Not quite clear: Android's screen reader passes over a view with no opacity at all.
+const styles = StyleSheet.create({ unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 } });

@@ -1,0 +1,46 @@
+// Five tabs, and the pages that open above them.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useColors } from '../context/Palette';
+import { AccountsTab } from '../screens/accounts/AccountsTab';
+import { CategoriesPage } from '../screens/categories/CategoriesPage';
+import { CurrenciesPage } from '../screens/currencies/CurrenciesPage';
+import { MoreTab } from '../screens/more/MoreTab';
+import { OperationsTab } from '../screens/operations/OperationsTab';
+import { RecentlyDeletedPage } from '../screens/operations/RecentlyDeletedPage';
+import { ReportsTab } from '../screens/reports/ReportsTab';
+import type { Routes, TabRoutes } from '../screens/routes';
+import { StatementPage } from '../screens/statement/StatementPage';
+import { UtilitiesTab } from '../screens/utilities/UtilitiesTab';
+import { FloatingTabBar } from './FloatingTabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<Routes>();
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="operations" component={OperationsTab} />
+      <Tab.Screen name="accounts" component={AccountsTab} />
+      <Tab.Screen name="utilities" component={UtilitiesTab} />
+      <Tab.Screen name="reports" component={ReportsTab} />
+      <Tab.Screen name="more" component={MoreTab} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigation(): ReactNode {
+  return (
+    <NavigationContainer theme={useColors().dark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="tabs" component={Tabs} />
+        <Stack.Screen name="statement" component={StatementPage} />
+        <Stack.Screen name="recentlyDeleted" component={RecentlyDeletedPage} />
+        <Stack.Screen name="categories" component={CategoriesPage} />
+        <Stack.Screen name="currencies" component={CurrenciesPage} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -4,4 +4,13 @@ export const currencies = {
   enterRate: 'Enter rate',
   flip: 'Type the rate the other way round',
   rateLabel: '1 %{code} in %{base}',
+  quote: '1 %{unit} = %{value} %{worth}',
+  useRate: 'Use %{quote}',
+  rateSaved: 'Saved %{quote}',
+  tenfoldTitle: 'Change the rate more than tenfold?',
+  tenfoldBody: 'It was %{known} and would become %{typed}.',
+  tenfoldConfirm: 'Use it',
+  futureDate: 'Choose today or an earlier day.',
+  dayTaken: 'That day has a rate already. Correct that one, or choose another day.',
+  referenceMoved: 'The reference currency has become %{code} in the meantime. Close this and start again.',
 };

@@ -4,7 +4,8 @@ import { selectCategoryTree } from './categoryTree';
 import type { Ledger } from './ledger';
 import type { CurrencyCode } from './money/iso4217';
 import type { AmountText } from './money/money';
-import { aboveZero, asTyped, parseAmount, type DecimalMark } from './money/parse';
+import { aboveZero, asTyped, type DecimalMark } from './money/parse';
+import { calculateAmount } from './money/sum';
 import type { Account, Movement, OperationType } from './records';
 import { checkFields, refuse } from './refusal';
 import { checkNote } from './text';
@@ -48,7 +49,9 @@ export function checkMovement(input: MovementInput, ledger: Ledger, mark: Decima
   const code = account?.currencyCode;
   const foreignCode = transfer || input.originalCurrencyCode === code ? '' : input.originalCurrencyCode;
   const amountIn = (currency: CurrencyCode, typed: string): AmountText =>
-    typed.trim() ? aboveZero(parseAmount(typed, currency, mark)) : refuse('problems.amountEmpty', { code: currency });
+    typed.trim()
+      ? aboveZero(calculateAmount(typed, currency, mark))
+      : refuse('problems.amountEmpty', { code: currency });
 
   const checked = checkFields({
     accountId: () => chosenId(account),

@@ -30,7 +30,8 @@ export function saveOperation(input: OperationInput): Command {
     });
     if (!input.id) return { operations: [newOperation({ ...movement, date }, device)] };
     const previous = requireOperation(ledger, input.id);
-    return { operations: [{ ...previous, ...movement, date, ...nextVersion(previous, device) }] };
+    const categoryId = previous.adjustment ? undefined : movement.categoryId;
+    return { operations: [{ ...previous, ...movement, categoryId, date, ...nextVersion(previous, device) }] };
   };
 }
 

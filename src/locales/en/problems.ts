@@ -10,6 +10,8 @@ export const problems = {
   amountEmpty: 'Enter the amount in %{code}.',
   notANumber: '“%{typed}” is not a number.',
   notAboveZero: 'It must be above zero.',
+  dividedByZero: 'A number cannot be divided by zero.',
+  refundCategory: 'Choose the expense category that this refund lowers.',
   negative: 'It cannot be negative.',
   tooManyDigits: 'Use at most %{max} digits before the decimals.',
   tooManyPlaces: 'Use at most %{max} decimals.',

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { chooseAccount, chooseTarget, swapSides } from '../../ledger/entry/entry';
+import { currentLedger, device } from '../../services/store';
+import { t } from '../../services/texts';
+import { AccountSelect } from './AccountSelect';
+import type { EntryForm } from './entryForm';
+
+/** The account or, for a transfer, both accounts. */
+export function AccountLine({ form: { values, errors, change } }: { form: EntryForm }): ReactNode {
+  const transfer = values.type === 'transfer';
+  return (
+    <View style={styles.line}>
+      <AccountSelect
+        label={t(transfer ? 'editor.sourceAccount' : 'common.account')}
+        value={values.accountId}
+        error={errors.accountId}
+        // Naming the target too clears its error, which is about the pair.
+        onChange={(id) => change({ ...chooseAccount(values, id, currentLedger()), targetAccountId: values.targetAccountId })}
+        narrow={transfer}
+        testID="account"
+      />
+      {transfer && (
+        <>
+          <View style={styles.swap}>
+            <IconButton icon="swap-horizontal" tone="transfer" label={t('editor.swap')} onPress={() => change(swapSides(values, currentLedger(), device.decimalMark))} testID="swap" />
+          </View>
+          <AccountSelect
+            label={t('editor.targetAccount')}
+            value={values.targetAccountId}
+            error={errors.targetAccountId}
+            onChange={(id) => change(chooseTarget(values, id, currentLedger()))}
+            narrow
+            testID="target-account"
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row' }, swap: { marginTop: 16 } });

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ChipFace } from '../../components/ChipFace';
+import { DayTrigger } from '../../components/form/DayTrigger';
+import { FieldError } from '../../components/form/FieldError';
+import type { FieldBinding } from '../../hooks/useForm';
+import { useToday } from '../../hooks/useToday';
+import { shiftDay, type Day } from '../../ledger/days';
+import { showDay } from '../../services/locale';
+import { t } from '../../services/texts';
+import { SIZE, SPACE } from '../../styles/tokens';
+
+/** Today and yesterday in one tap, and the date picker for any other day. */
+export function DayLine({ value, onChange, error }: FieldBinding<Day>): ReactNode {
+  const today = useToday();
+  const yesterday = shiftDay(today, -1);
+  const other = value !== today && value !== yesterday;
+  return (
+    <View style={styles.line}>
+      <Chip role="radio" label={t('common.today')} chosen={value === today} onPress={() => onChange(today)} testID="date-today" />
+      <Chip role="radio" label={t('common.yesterday')} chosen={value === yesterday} onPress={() => onChange(yesterday)} testID="date-yesterday" />
+      <DayTrigger label={t('common.date')} value={value} onChange={onChange} testID="date">
+        <View style={styles.target}>
+          <ChipFace icon="calendar-outline" label={other ? showDay(value) : t('editor.otherDay')} chosen={other} />
+        </View>
+      </DayTrigger>
+      <FieldError text={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, marginVertical: -SPACE.xs },
+  target: { minHeight: SIZE.touch, justifyContent: 'center' },
+});

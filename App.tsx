@@ -11,6 +11,7 @@ import { OverlayHost } from './src/components/overlay/OverlayHost';
 import { Palette } from './src/context/Palette';
 import { Gate } from './src/navigation/Gate';
 import { PhoneColumn } from './src/navigation/PhoneColumn';
+import { editorMemory } from './src/services/editorMemory';
 import { preferences } from './src/services/preferences';
 import { store } from './src/services/store';
 
@@ -19,9 +20,9 @@ void preventAutoHideAsync();
 export default function App(): ReactNode {
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
-    // The app works without its fonts or its chosen theme, so neither failure stops it.
+    // The app works without its fonts, its theme or a draft, so none of those failures stops it.
     const fonts = loadAsync({ K2D_400Regular, K2D_600SemiBold, ...Ionicons.font });
-    void Promise.allSettled([store.open(), preferences.load(), fonts]).then(() => setLoaded(true));
+    void Promise.allSettled([store.open(), preferences.load(), editorMemory.load(), fonts]).then(() => setLoaded(true));
   }, []);
   useEffect(() => {
     if (loaded) hide();

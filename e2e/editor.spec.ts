@@ -2,9 +2,24 @@ import { account, category, operation, rate, tablesWith } from '../src/ledger/te
 import { expect, inspect, openApp, openWith, reach, tap, test } from './support/app';
 
 const cards = (page) => page.getByTestId(/^operation-/);
-const keys = (page, digits) => tap(page, ...[...digits].map((key) => `key-${{ '.': 'point', '+': 'plus', '*': 'times', '/': 'divide' }[key] ?? key}`));
+const keys = (page, digits) =>
+  tap(
+    page,
+    ...[...digits].map((key) => `key-${{ '.': 'point', '+': 'plus', '*': 'times', '/': 'divide' }[key] ?? key}`),
+  );
 
-const NAMES = ['Groceries', 'Eating out', 'Transport', 'Home', 'Health', 'Shopping', 'Leisure', 'Travel', 'Gifts', 'Pets'];
+const NAMES = [
+  'Groceries',
+  'Eating out',
+  'Transport',
+  'Home',
+  'Health',
+  'Shopping',
+  'Leisure',
+  'Travel',
+  'Gifts',
+  'Pets',
+];
 const categories = NAMES.map((name, at) => category(name, { id: `c${at}`, sortOrder: -at }));
 const home = tablesWith({
   accounts: [account('Cash', 'EUR', '100.00'), account('Yen', 'JPY', '0'), account('Dollars', 'USD', '50.00')],
@@ -12,7 +27,14 @@ const home = tablesWith({
   rates: [rate('JPY', '160', { inverted: true })],
 });
 /** The earlier a category stands in NAMES, the more it has been used. */
-const used = { ...home, operations: categories.flatMap(({ id }, at) => Array.from({ length: 10 - at }, () => operation('1.00', 'cash', { categoryId: id, date: '2027-03-01', note: `Shop ${at}` }))) };
+const used = {
+  ...home,
+  operations: categories.flatMap(({ id }, at) =>
+    Array.from({ length: 10 - at }, () =>
+      operation('1.00', 'cash', { categoryId: id, date: '2027-03-01', note: `Shop ${at}` }),
+    ),
+  ),
+};
 
 test('acceptance 02: an expense lowers the balance, and its card has the category’s colour', async ({ page }) => {
   await openApp(page);
@@ -50,7 +72,10 @@ test('acceptance 03: a transfer across currencies moves each side’s own amount
 test.describe('on a 360×640 screen', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
-  for (const [count, chip, name] of [[2, undefined, 'Groceries'], [3, 'category-chip-c7', 'Travel']]) {
+  for (const [count, chip, name] of [
+    [2, undefined, 'Groceries'],
+    [3, 'category-chip-c7', 'Travel'],
+  ]) {
     test(`an expense in ${name} takes ${count} taps besides its digits, with no scrolling`, async ({ page }) => {
       await openWith(page, used);
       await page.evaluate(() => {
@@ -58,7 +83,13 @@ test.describe('on a 360×640 screen', () => {
         addEventListener('touchend', ({ target }) => target.closest('[data-testid^=key-]') ?? window.taps++, true);
       });
       await tap(page, 'add-operation');
-      for (const id of ['amount', 'save', 'key-7', 'note', ...categories.slice(0, 8).map((each) => `category-chip-${each.id}`)]) {
+      for (const id of [
+        'amount',
+        'save',
+        'key-7',
+        'note',
+        ...categories.slice(0, 8).map((each) => `category-chip-${each.id}`),
+      ]) {
         await expect(reach(page, id)).toBeInViewport({ ratio: 0.99 });
       }
       await keys(page, '7.25');
@@ -109,7 +140,9 @@ test('"Save and add another" keeps the date and account, and an earlier note fil
   await expect(cards(page).filter({ hasText: /Health.*Corner pharmacy.*4\.00/ })).toHaveCount(2);
 });
 
-test('a transfer with a fee and a purchase in another currency are prefilled by rate, and undo takes both parts back', async ({ page }) => {
+test('a transfer with a fee and a purchase in another currency are prefilled by rate, and undo takes both parts back', async ({
+  page,
+}) => {
   await openWith(page, home);
   await tap(page, 'tab-accounts', 'add-operation', 'type-transfer');
   await keys(page, '20');

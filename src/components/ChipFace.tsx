@@ -18,7 +18,9 @@ export function ChipFace({ label, chosen, icon }: ChipFaceProps): ReactNode {
   return (
     <View style={[styles.pill, chosen && styles.chosen]}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Words variant={chosen ? 'labelStrong' : 'label'} tone={tone} numberOfLines={1} style={styles.label}>{label}</Words>
+      <Words variant={chosen ? 'labelStrong' : 'label'} tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Words>
     </View>
   );
 }

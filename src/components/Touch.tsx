@@ -10,11 +10,12 @@ type Props = Omit<PressableProps, 'style' | 'children'> & {
 };
 
 /** Anything that can be tapped: large enough for a thumb, labelled, and visibly pressed. */
-export function Touch({ label, style, role = 'button', ...rest }: Props): ReactNode {
+export function Touch({ label, style, role = 'button', onPress, ...rest }: Props): ReactNode {
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={(event) => void onPress?.(event)}
       aria-label={[label].flat().filter(Boolean).join(', ')}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />

@@ -1,5 +1,6 @@
 // A form's state. The rules are the command's: its refusals become errors at the fields, which clear on correction.
 import { useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Cancelled } from '../ledger/pace';
 import { Refusal } from '../ledger/refusal';
 import { errorText, problemText } from '../services/texts';
@@ -57,7 +58,7 @@ export function useForm<Values extends object>(initial: Values | (() => Values))
   return {
     values,
     errors: errors as Form<Values>['errors'],
-    dirty: (Object.keys(values) as (keyof Values)[]).some((field) => values[field] !== opened[field]),
+    dirty: !shallow(values, opened),
     busy,
     change,
     bind: (field) => ({

@@ -2,6 +2,7 @@
 import { useEffect } from 'react';
 import { useLedger } from '../hooks/useLedger';
 import { useToday } from '../hooks/useToday';
+import { resumeDraft } from '../screens/editor/openEditor';
 import { keepDailyBackup } from '../services/backups/automatic';
 import { store } from '../services/store';
 
@@ -14,6 +15,7 @@ const ignore = (): void => undefined;
 export function useUpkeep(): void {
   const complete = useLedger((ledger) => ledger.operations.complete);
   const today = useToday();
+  useEffect(() => void resumeDraft().catch(ignore), []);
   useEffect(() => {
     const work = complete ? () => store.tidy().then(keepDailyBackup) : () => store.whole();
     const timer = setTimeout(() => work().catch(ignore), complete ? QUIET_AFTER_MS : 0);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { OptionPicker, type OptionPickerProps } from './OptionPicker';
 
 export type SelectTriggerProps<T extends string> = OptionPickerProps<T> & { children: ReactNode };
@@ -15,4 +15,6 @@ export function SelectTrigger<T extends string>({ children, ...picker }: SelectT
 }
 
 // Not quite clear: Android's screen reader passes over a view with no opacity at all.
-const styles = StyleSheet.create({ unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.004 } });
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: Platform.OS === 'android' ? 0.004 : 0 },
+});

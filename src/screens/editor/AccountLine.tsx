@@ -17,14 +17,22 @@ export function AccountLine({ form: { values, errors, change } }: { form: EntryF
         value={values.accountId}
         error={errors.accountId}
         // Naming the target too clears its error, which is about the pair.
-        onChange={(id) => change({ ...chooseAccount(values, id, currentLedger()), targetAccountId: values.targetAccountId })}
+        onChange={(id) =>
+          change({ ...chooseAccount(values, id, currentLedger()), targetAccountId: values.targetAccountId })
+        }
         narrow={transfer}
         testID="account"
       />
       {transfer && (
         <>
           <View style={styles.swap}>
-            <IconButton icon="swap-horizontal" tone="transfer" label={t('editor.swap')} onPress={() => change(swapSides(values, currentLedger(), device.decimalMark))} testID="swap" />
+            <IconButton
+              icon="swap-horizontal"
+              tone="transfer"
+              label={t('editor.swap')}
+              onPress={() => change(swapSides(values, currentLedger(), device.decimalMark))}
+              testID="swap"
+            />
           </View>
           <AccountSelect
             label={t('editor.targetAccount')}

@@ -24,12 +24,26 @@ export function AccountSelect({ label, value, onChange, error, narrow, testID }:
   const [only, ...others] = choice.options;
   return (
     <View style={styles.cell}>
-      {narrow && <Words variant="caption" tone="muted" aria-hidden>{label}</Words>}
+      {narrow && (
+        <Words variant="caption" tone="muted" aria-hidden>
+          {label}
+        </Words>
+      )}
       {only && others.length === 0 ? (
-        <Button label={only.label} look="outlined" icon="add" onPress={() => choice.onChange(only.value)} testID={`${testID}-create`} />
+        <Button
+          label={only.label}
+          look="outlined"
+          icon="add"
+          onPress={() => choice.onChange(only.value)}
+          testID={`${testID}-create`}
+        />
       ) : (
         <SelectTrigger label={label} {...choice} testID={testID}>
-          <SelectorFace icon={narrow ? undefined : iconOr(account?.icon, 'wallet')} text={account?.name} wrong={!!error} />
+          <SelectorFace
+            icon={narrow ? undefined : iconOr(account?.icon, 'wallet')}
+            text={account?.name}
+            wrong={!!error}
+          />
         </SelectTrigger>
       )}
       <FieldError text={error} />

@@ -28,17 +28,30 @@ const TEST_IDS = { amount: 'amount', targetAmount: 'target-amount', originalAmou
 const PLAIN = /^\d*([.,]\d{0,2})?$/;
 
 /** One amount. It is a text field without the system's keyboard, so pasting and a hardware keyboard work too. */
-export function AmountLine({ asked, label, tone, active, alone, error, onFocus, onChange, onSubmit }: Props): ReactNode {
+export function AmountLine({
+  asked,
+  label,
+  tone,
+  active,
+  alone,
+  error,
+  onFocus,
+  onChange,
+  onSubmit,
+}: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const showMoney = useShowMoney();
   const { field, code, text, money, estimated } = asked;
-  const size = text.length > 18 ? TYPE.figure : text.length > 11 ? TYPE.figureLarge : alone ? TYPE.figureHero : TYPE.figureTotal;
+  const size =
+    text.length > 18 ? TYPE.figure : text.length > 11 ? TYPE.figureLarge : alone ? TYPE.figureHero : TYPE.figureTotal;
   return (
     <View>
       <View style={[styles.line, active && { borderColor: colors[tone] }, !!error && styles.wrong]}>
         <View aria-hidden style={styles.labels}>
-          <Words variant="caption" tone="muted">{estimated ? t('editor.estimated', { label }) : label}</Words>
+          <Words variant="caption" tone="muted">
+            {estimated ? t('editor.estimated', { label }) : label}
+          </Words>
           <Words variant="labelStrong">{code}</Words>
         </View>
         <TextInput
@@ -71,7 +84,16 @@ const useStyles = themed((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, borderBottomWidth: 2, borderColor: colors.border },
   wrong: { borderColor: colors.danger },
   labels: { maxWidth: '45%' },
-  input: { flex: 1, minWidth: 0, minHeight: SIZE.touch, padding: 0, textAlign: 'right', color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.touch,
+    padding: 0,
+    textAlign: 'right',
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   estimated: { color: colors.muted },
   result: { textAlign: 'right' },
 }));

@@ -19,10 +19,23 @@ export function CategoryTile({ category: { id, name, color, icon }, chosen, colu
   const colors = useColors();
   const ink = chosen ? inkOn(color) : undefined;
   return (
-    <Touch role="radio" label={name} aria-checked={chosen} onPress={onPress} testID={`category-chip-${id}`} style={[styles.cell, { width: `${100 / columns}%` }]}>
+    <Touch
+      role="radio"
+      label={name}
+      aria-checked={chosen}
+      onPress={onPress}
+      testID={`category-chip-${id}`}
+      style={[styles.cell, { width: `${100 / columns}%` }]}
+    >
       <View style={[styles.tile, { backgroundColor: chosen ? color : tint(color) }]}>
-        <Icon name={chosen ? 'checkmark-circle' : iconOr(icon, 'pricetag')} size={20} color={ink ?? readableShade(colors, color)} />
-        <Words variant="caption" numberOfLines={1} style={[styles.name, { color: ink ?? colors.text }]}>{name}</Words>
+        <Icon
+          name={chosen ? 'checkmark-circle' : iconOr(icon, 'pricetag')}
+          size={20}
+          color={ink ?? readableShade(colors, color)}
+        />
+        <Words variant="caption" numberOfLines={1} style={[styles.name, { color: ink ?? colors.text }]}>
+          {name}
+        </Words>
       </View>
     </Touch>
   );
@@ -30,6 +43,12 @@ export function CategoryTile({ category: { id, name, color, icon }, chosen, colu
 
 const styles = StyleSheet.create({
   cell: { padding: 2 },
-  tile: { minHeight: SIZE.touch + 2, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2, borderRadius: RADIUS.card },
+  tile: {
+    minHeight: SIZE.touch + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.card,
+  },
   name: { maxWidth: '100%' },
 });

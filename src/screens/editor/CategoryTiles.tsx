@@ -9,6 +9,7 @@ import { themed } from '../../context/Palette';
 import { useLedger } from '../../hooks/useLedger';
 import { rankCategories } from '../../ledger/entry/habits';
 import type { CategoryKind, Operation } from '../../ledger/records';
+import { currentLedger } from '../../services/store';
 import { t } from '../../services/texts';
 import { RADIUS, SIZE, SPACE } from '../../styles/tokens';
 import { addCommonSet } from '../categories/addCommonSet';
@@ -34,19 +35,41 @@ export function CategoryTiles({ form: { values, errors, change }, kind, recent }
   const rare = ranked.slice(SHOWN).filter(({ id }) => id === choice.value);
   const shown = [...ranked.slice(0, SHOWN - rare.length), ...rare];
   const create = choice.options[choice.options.length - 1];
+  const startWithCommonSet = async (): Promise<void> => {
+    await addCommonSet();
+    change({ categoryId: rankCategories(currentLedger(), recent, kind)[0]?.id ?? '' });
+  };
 
   return (
     <View>
       {shown.length === 0 && create ? (
         <View style={styles.offers}>
-          <Button label={t('categories.addCommon')} look="outlined" icon="sparkles-outline" onPress={addCommonSet} testID="add-common-categories" />
-          <Button label={create.label} look="outlined" icon="add" onPress={() => choice.onChange(create.value)} testID="category-create" />
+          <Button
+            label={t('categories.addCommon')}
+            look="outlined"
+            icon="sparkles-outline"
+            onPress={startWithCommonSet}
+            testID="add-common-categories"
+          />
+          <Button
+            label={create.label}
+            look="outlined"
+            icon="add"
+            onPress={() => choice.onChange(create.value)}
+            testID="category-create"
+          />
         </View>
       ) : (
         <View style={styles.line}>
           <View role="radiogroup" aria-label={t('common.category')} style={styles.grid}>
             {shown.map((category) => (
-              <CategoryTile key={category.id} category={category} columns={columns} chosen={category.id === choice.value} onPress={() => choice.onChange(category.id)} />
+              <CategoryTile
+                key={category.id}
+                category={category}
+                columns={columns}
+                chosen={category.id === choice.value}
+                onPress={() => choice.onChange(category.id)}
+              />
             ))}
           </View>
           <SelectTrigger label={t('common.category')} {...choice} testID="category">
@@ -66,6 +89,14 @@ const useStyles = themed((colors) => ({
   offers: { gap: SPACE.xs },
   line: { flexDirection: 'row', margin: -2 },
   grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  all: { margin: 2, minWidth: SIZE.touch - 4, minHeight: SIZE.touch + 2, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card, backgroundColor: colors.well },
+  all: {
+    margin: 2,
+    minWidth: SIZE.touch - 4,
+    minHeight: SIZE.touch + 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.well,
+  },
   tall: { minHeight: 2 * SIZE.touch + 8 },
 }));

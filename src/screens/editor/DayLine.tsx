@@ -18,8 +18,20 @@ export function DayLine({ value, onChange, error }: FieldBinding<Day>): ReactNod
   const other = value !== today && value !== yesterday;
   return (
     <View style={styles.line}>
-      <Chip role="radio" label={t('common.today')} chosen={value === today} onPress={() => onChange(today)} testID="date-today" />
-      <Chip role="radio" label={t('common.yesterday')} chosen={value === yesterday} onPress={() => onChange(yesterday)} testID="date-yesterday" />
+      <Chip
+        role="radio"
+        label={t('common.today')}
+        chosen={value === today}
+        onPress={() => onChange(today)}
+        testID="date-today"
+      />
+      <Chip
+        role="radio"
+        label={t('common.yesterday')}
+        chosen={value === yesterday}
+        onPress={() => onChange(yesterday)}
+        testID="date-yesterday"
+      />
       <DayTrigger label={t('common.date')} value={value} onChange={onChange} testID="date">
         <View style={styles.target}>
           <ChipFace icon="calendar-outline" label={other ? showDay(value) : t('editor.otherDay')} chosen={other} />

@@ -44,7 +44,17 @@ interface Props {
 const TONES = { expense: 'accent', income: 'income', transfer: 'transfer' } as const;
 
 /** The fields and keypad that operations and templates share. */
-export function EntrySheet({ title, form, remarks = [], when, uncategorisable, chips, onSave, onSaveAndNext, onClose }: Props): ReactNode {
+export function EntrySheet({
+  title,
+  form,
+  remarks = [],
+  when,
+  uncategorisable,
+  chips,
+  onSave,
+  onSaveAndNext,
+  onClose,
+}: Props): ReactNode {
   const { values, errors, change } = form;
   const ledger = useLedger((whole) => whole);
   // Read once, so that the categories keep their places while the editor is open.
@@ -73,7 +83,16 @@ export function EntrySheet({ title, form, remarks = [], when, uncategorisable, c
     <Sheet
       title={title}
       onClose={onClose}
-      header={<Segments label={t('editor.type')} options={types} value={values.type} onChange={setType} tone={tone} testID="type" />}
+      header={
+        <Segments
+          label={t('editor.type')}
+          options={types}
+          value={values.type}
+          onChange={setType}
+          tone={tone}
+          testID="type"
+        />
+      }
       footer={
         <>
           {errors.form !== undefined && <Notice tone="danger" text={errors.form} />}
@@ -107,10 +126,20 @@ export function EntrySheet({ title, form, remarks = [], when, uncategorisable, c
         </View>
         <AccountLine form={form} />
         {when}
-        {values.type !== 'transfer' && (uncategorisable || <CategoryTiles form={form} kind={values.refund ? 'expense' : values.type} recent={recent} />)}
+        {values.type !== 'transfer' &&
+          (uncategorisable || (
+            <CategoryTiles form={form} kind={values.refund ? 'expense' : values.type} recent={recent} />
+          ))}
         <NoteLine form={form}>
           {chips}
-          {values.type !== 'transfer' && <Chip icon="globe-outline" label={t('editor.otherCurrency')} onPress={setPriceCurrency} testID="other-currency" />}
+          {values.type !== 'transfer' && (
+            <Chip
+              icon="globe-outline"
+              label={t('editor.otherCurrency')}
+              onPress={setPriceCurrency}
+              testID="other-currency"
+            />
+          )}
         </NoteLine>
       </View>
     </Sheet>

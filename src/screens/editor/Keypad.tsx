@@ -26,7 +26,12 @@ const ROWS: readonly (readonly Key[])[] = [
   [device.decimalMark, '0', '00', '+'],
 ];
 const NAMES: Partial<Record<Key, 'point' | 'divide' | 'times' | 'minus' | 'plus'>> = {
-  '.': 'point', ',': 'point', '÷': 'divide', '×': 'times', '−': 'minus', '+': 'plus',
+  '.': 'point',
+  ',': 'point',
+  '÷': 'divide',
+  '×': 'times',
+  '−': 'minus',
+  '+': 'plus',
 };
 /** Keys keep their places at any text size, so their labels grow only this much. */
 const MAX_GROWTH = 1.15;
@@ -44,8 +49,16 @@ export function Keypad({ tone, busy, onKey, onSave, onSaveAndNext }: Props): Rea
   const keyButton = (key: Key, style: StyleProp<ViewStyle>): ReactNode => {
     const name = NAMES[key];
     return (
-      <Touch key={key} label={name ? t(`editor.keys.${name}`) : key} onPress={() => press(key)} testID={`key-${name ?? key}`} style={[styles.key, styles.grow, oneRow, style]}>
-        <Words variant="figureTotal" tone={name && name !== 'point' ? tone : 'text'} maxFontSizeMultiplier={MAX_GROWTH}>{key}</Words>
+      <Touch
+        key={key}
+        label={name ? t(`editor.keys.${name}`) : key}
+        onPress={() => press(key)}
+        testID={`key-${name ?? key}`}
+        style={[styles.key, styles.grow, oneRow, style]}
+      >
+        <Words variant="figureTotal" tone={name && name !== 'point' ? tone : 'text'} maxFontSizeMultiplier={MAX_GROWTH}>
+          {key}
+        </Words>
       </Touch>
     );
   };
@@ -54,21 +67,45 @@ export function Keypad({ tone, busy, onKey, onSave, onSaveAndNext }: Props): Rea
     <View onPointerDown={(event) => event.preventDefault()} style={styles.row}>
       <View style={styles.digits}>
         {ROWS.map((row) => (
-          <View key={row[0]} style={styles.row}>{row.map((key, column) => keyButton(key, column === 3 && styles.operator))}</View>
+          <View key={row[0]} style={styles.row}>
+            {row.map((key, column) => keyButton(key, column === 3 && styles.operator))}
+          </View>
         ))}
       </View>
       <View style={styles.side}>
-        <Touch label={t('editor.keys.erase')} onPress={() => press('erase')} onLongPress={() => press('clear')} testID="key-erase" style={[styles.key, oneRow]}>
+        <Touch
+          label={t('editor.keys.erase')}
+          onPress={() => press('erase')}
+          onLongPress={() => press('clear')}
+          testID="key-erase"
+          style={[styles.key, oneRow]}
+        >
           <Icon name="backspace-outline" />
         </Touch>
         {onSaveAndNext && (
-          <Touch label={t('editor.saveAndNext')} disabled={busy} onPress={onSaveAndNext} testID="save-and-next" style={[styles.key, styles.outlined, oneRow]}>
-            <Words variant="caption" centred maxFontSizeMultiplier={MAX_GROWTH}>{t('editor.saveAndNext')}</Words>
+          <Touch
+            label={t('editor.saveAndNext')}
+            disabled={busy}
+            onPress={onSaveAndNext}
+            testID="save-and-next"
+            style={[styles.key, styles.outlined, oneRow]}
+          >
+            <Words variant="caption" centred maxFontSizeMultiplier={MAX_GROWTH}>
+              {t('editor.saveAndNext')}
+            </Words>
           </Touch>
         )}
-        <Touch label={t('common.save')} disabled={busy} onPress={onSave} testID="save" style={[styles.key, styles.grow, fill]}>
+        <Touch
+          label={t('common.save')}
+          disabled={busy}
+          onPress={onSave}
+          testID="save"
+          style={[styles.key, styles.grow, fill]}
+        >
           <Icon name="checkmark" tone="onFill" />
-          <Words variant="labelStrong" tone="onFill" maxFontSizeMultiplier={MAX_GROWTH}>{t('common.save')}</Words>
+          <Words variant="labelStrong" tone="onFill" maxFontSizeMultiplier={MAX_GROWTH}>
+            {t('common.save')}
+          </Words>
         </Touch>
       </View>
     </View>

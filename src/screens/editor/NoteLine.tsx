@@ -46,9 +46,21 @@ export function NoteLine({ form: { values, errors, change }, children }: Props):
         />
       </View>
       <FieldError text={errors.note} />
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
         {suggestions.map((earlier) => (
-          <Chip key={earlier.id} icon="time-outline" label={earlier.note.slice(0, 40)} onPress={() => take(earlier)} testID="note-suggestion" />
+          <Chip
+            key={earlier.id}
+            icon="time-outline"
+            label={earlier.note.slice(0, 40)}
+            onPress={() => take(earlier)}
+            testID="note-suggestion"
+          />
         ))}
         {children}
       </ScrollView>

@@ -37,7 +37,9 @@ test('an expense with a date from the platform’s picker is stored', async () =
   }
   await press('save');
   expect(await screen.findByText('€70.00')).toBeOnTheScreen();
-  expect(await stored()).toMatchObject([{ amount: '30.00', accountId: 'cash', categoryId: 'food', date: '2026-03-01' }]);
+  expect(await stored()).toMatchObject([
+    { amount: '30.00', accountId: 'cash', categoryId: 'food', date: '2026-03-01' },
+  ]);
 });
 
 test('Save tapped twice on a slow store saves one operation', async () => {

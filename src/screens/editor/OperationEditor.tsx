@@ -40,14 +40,19 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
 
   const [untouched, setUntouched] = useState(resumed ? undefined : draft);
   const dirty = !untouched || !shallow(values, untouched);
-  const typedText = dirty && (!!values.id || values.amount + values.originalAmount + values.targetAmount + values.note !== '');
+  const typedText =
+    dirty && (!!values.id || values.amount + values.originalAmount + values.targetAmount + values.note !== '');
   useEffect(() => remember({ draft: typedText ? values : null }), [typedText, values]);
 
   const announce = (receipt: Receipt): void => {
     const [operation] = receipt.change.operations ?? [];
     const account = selectAccountsById(ledger).get(values.accountId);
     if (!operation || !account) return;
-    offerUndo(receipt, t('editor.saved', { amount: showMoney(moneyOf(operation.amount, account.currencyCode)) }), impliedRateOffer(operation));
+    offerUndo(
+      receipt,
+      t('editor.saved', { amount: showMoney(moneyOf(operation.amount, account.currencyCode)) }),
+      impliedRateOffer(operation),
+    );
     if (!values.id) remember({ lastAccountId: account.id });
   };
   const saveThen = (next: () => void): Promise<void> =>
@@ -68,8 +73,13 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
   const touched = values.type === 'transfer' ? [values.accountId, values.targetAccountId] : [values.accountId];
   const remarks = touched.flatMap((id) => {
     const now = selectBalances(ledger).find(({ account }) => account.id === id);
-    const after = balanceAfter(shown, id, ledger, device.decimalMark);
-    return now ? t(after ? 'editor.balanceAfter' : 'editor.balanceNow', { name: now.account.name, balance: showMoney(after ?? now.balance) }) : [];
+    const after = balanceAfter(shown, id, ledger, device);
+    return now
+      ? t(after ? 'editor.balanceAfter' : 'editor.balanceNow', {
+          name: now.account.name,
+          balance: showMoney(after ?? now.balance),
+        })
+      : [];
   });
 
   return (

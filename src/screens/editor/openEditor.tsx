@@ -1,70 +1,33 @@
-// Opens the operation editor.
-import type { ReactNode } from 'react';
-import { DayField } from '../../components/form/DayField';
-import { FormSheet } from '../../components/form/FormSheet';
-import { Segments } from '../../components/form/Segments';
-import { SelectField } from '../../components/form/SelectField';
-import { TextField } from '../../components/form/TextField';
-import { present, type Close } from '../../components/overlay/stack';
-import { offerUndo } from '../../components/overlay/undoable';
-import { useForm } from '../../hooks/useForm';
-import { useLedger } from '../../hooks/useLedger';
-import { useToday } from '../../hooks/useToday';
-import { selectActiveAccounts } from '../../ledger/accounts';
-import { selectCategoryTree } from '../../ledger/categoryTree';
-import { movementInput } from '../../ledger/movement';
-import { saveOperation, type OperationInput } from '../../ledger/operations';
-import { OPERATION_TYPES, type Operation, type OperationType } from '../../ledger/records';
-import { device, store } from '../../services/store';
-import { t } from '../../services/texts';
+// Opens the operation editor. There is one at a time, since there is one stored draft.
+import { present } from '../../components/overlay/stack';
+import { startDraft, wasSaved, type Draft, type DraftRequest } from '../../ledger/entry/draft';
+import { isLoadedFrom } from '../../ledger/ledger';
+import { editorMemory, remember } from '../../services/editorMemory';
+import { currentLedger, device, store } from '../../services/store';
+import { OperationEditor } from './OperationEditor';
 
-export type EditorRequest =
-  | { action: 'add'; type?: OperationType; accountId?: string }
-  | { action: 'edit' | 'copy' | 'refund'; operation: Operation };
+let open = false;
 
-export function openEditor(request: EditorRequest): void {
-  void present((close) => <OperationForm request={request} close={close} />);
+async function show(draft: Draft, resumed: boolean): Promise<void> {
+  if (open) return;
+  open = true;
+  const next = await present<DraftRequest>((close) => (
+    <OperationEditor draft={draft} resumed={resumed} close={close} />
+  ));
+  open = false;
+  remember({ draft: null });
+  if (next) openEditor(next);
 }
 
-function OperationForm({ request, close }: { request: EditorRequest; close: Close }): ReactNode {
-  const accounts = useLedger(selectActiveAccounts).map(({ id, name }) => ({ value: id, label: name }));
-  const categories = useLedger(selectCategoryTree).listed.map(({ id, name }) => ({ value: id, label: name }));
-  const edited = request.action === 'edit' ? request.operation : undefined;
-  const today = useToday();
-  const form = useForm<OperationInput>({
-    ...movementInput(request.action === 'add' ? request : request.operation, device.decimalMark),
-    id: edited?.id,
-    date: edited?.date ?? today,
-  });
-  const save = async (input: OperationInput): Promise<void> => {
-    offerUndo(await store.run(saveOperation(input)), t('editor.saved'));
-    close();
-  };
-  return (
-    <FormSheet title={t(edited ? 'editor.editTitle' : 'editor.newTitle')} form={form} onClose={close} onSave={save}>
-      <Segments
-        label={t('editor.newTitle')}
-        options={OPERATION_TYPES.map((value) => ({ value, label: t(`common.types.${value}`) }))}
-        {...form.bind('type')}
-        testID="type"
-      />
-      <TextField label={t('editor.amount')} {...form.bind('amount')} testID="amount" />
-      <SelectField label={t('common.account')} options={accounts} {...form.bind('accountId')} testID="account" />
-      {form.values.type === 'transfer' ? (
-        <>
-          <SelectField
-            label={t('editor.targetAccount')}
-            options={accounts}
-            {...form.bind('targetAccountId')}
-            testID="target-account"
-          />
-          <TextField label={t('editor.targetAmount')} {...form.bind('targetAmount')} testID="target-amount" />
-        </>
-      ) : (
-        <SelectField label={t('common.category')} options={categories} {...form.bind('categoryId')} testID="category" />
-      )}
-      <DayField label={t('common.date')} {...form.bind('date')} testID="date" />
-      <TextField label={t('editor.note')} {...form.bind('note')} testID="note" />
-    </FormSheet>
-  );
+export function openEditor(request: DraftRequest): void {
+  void show(startDraft(request, editorMemory.value.lastAccountId, currentLedger(), device), false);
+}
+
+/** Brings back what was being typed when the app last stopped. It resolves once that is on the screen. */
+export async function resumeDraft(): Promise<void> {
+  const { draft } = editorMemory.value;
+  if (!draft) return;
+  const ledger = isLoadedFrom(currentLedger().operations, draft.date) ? currentLedger() : await store.whole();
+  if (wasSaved(draft, ledger)) remember({ draft: null });
+  else void show(draft, true);
 }

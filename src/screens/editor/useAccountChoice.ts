@@ -9,7 +9,10 @@ import { openAccountForm } from '../accounts/AccountForm';
 /** No id has a space. */
 const CREATE = 'new account';
 
-export function useAccountChoice(value: string, onChoose: (id: string) => void): Omit<OptionPickerProps<string>, 'label'> {
+export function useAccountChoice(
+  value: string,
+  onChoose: (id: string) => void,
+): Omit<OptionPickerProps<string>, 'label'> {
   const showMoney = useShowMoney();
   const options = useLedger(selectBalances)
     .filter(({ account }) => !account.archived || account.id === value)

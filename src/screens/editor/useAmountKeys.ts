@@ -11,12 +11,16 @@ export interface AmountKeys {
   press: (key: Key) => void;
 }
 
-export function useAmountKeys({ change }: Pick<Form<Entry>, 'change'>, amounts: readonly [AskedAmount, ...AskedAmount[]]): AmountKeys {
+export function useAmountKeys(
+  { change }: Pick<Form<Entry>, 'change'>,
+  amounts: readonly [AskedAmount, ...AskedAmount[]],
+): AmountKeys {
   const [first] = amounts;
   const fields = amounts.map(({ field }) => field).join();
   const [focused, setFocused] = useState({ field: first.field, among: fields });
   // When an amount comes or goes, the keypad moves to the first that is still empty.
-  if (focused.among !== fields) setFocused({ field: (amounts.find(({ text }) => !text) ?? first).field, among: fields });
+  if (focused.among !== fields)
+    setFocused({ field: (amounts.find(({ text }) => !text) ?? first).field, among: fields });
   const active = amounts.find(({ field }) => field === focused.field) ?? first;
   /** What was typed last. Any other text was put there for the user, and the next digit replaces it. */
   const typed = useRef('');

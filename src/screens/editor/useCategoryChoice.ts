@@ -9,11 +9,18 @@ import { openCategoryForm } from '../categories/CategoryForm';
 /** No id has a space. */
 const CREATE = 'new category';
 
-export function useCategoryChoice(kind: CategoryKind, value: string, onChoose: (id: string) => void): Omit<OptionPickerProps<string>, 'label'> {
+export function useCategoryChoice(
+  kind: CategoryKind,
+  value: string,
+  onChoose: (id: string) => void,
+): Omit<OptionPickerProps<string>, 'label'> {
   const tree = useLedger(selectCategoryTree);
   const options = tree.listed
     .filter((category) => category.kind === kind)
-    .map((category) => ({ value: category.id, label: [tree.parentOf(category)?.name, category.name].filter(Boolean).join(' › ') }));
+    .map((category) => ({
+      value: category.id,
+      label: [tree.parentOf(category)?.name, category.name].filter(Boolean).join(' › '),
+    }));
   const onChange = async (picked: string): Promise<void> => {
     const id = picked === CREATE ? (await openCategoryForm(kind))?.id : picked;
     if (id !== undefined) onChoose(id);
@@ -21,6 +28,10 @@ export function useCategoryChoice(kind: CategoryKind, value: string, onChoose: (
   return {
     value: tree.resolve(value)?.id ?? '',
     onChange,
-    options: [{ value: '', label: t('common.uncategorised') }, ...options, { value: CREATE, label: t('editor.newCategory') }],
+    options: [
+      { value: '', label: t('common.uncategorised') },
+      ...options,
+      { value: CREATE, label: t('editor.newCategory') },
+    ],
   };
 }

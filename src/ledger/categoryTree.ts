@@ -1,7 +1,7 @@
 // Categories as the user sees them: merges followed, and two levels whatever a sync has joined.
 import { createSelector } from 'reselect';
 import { bySortOrder } from './ordering';
-import { alive, indexById, type Category, type Tables } from './records';
+import { alive, indexById, type Category, type CategoryKind, type Tables } from './records';
 
 export interface CategoryTree {
   /** Live categories of both kinds in the user's order, each parent followed by its children. */
@@ -53,3 +53,8 @@ export const selectCategoryTree = createSelector(
     return { listed, resolve, parentOf: ({ id }) => parents.get(id) };
   },
 );
+
+/** The children of `parent` or, without one, the top-level categories of a kind, in the user's order. */
+export function categoriesUnder(tree: CategoryTree, kind: CategoryKind, parent?: Category): Category[] {
+  return tree.listed.filter((each) => each.kind === kind && tree.parentOf(each)?.id === parent?.id);
+}

@@ -1,8 +1,10 @@
 // A common set of categories, added only when the user asks for it.
 import { SWATCHES } from '../styles/colors';
+import { namesakeAmong } from './categories';
+import { categoriesUnder, selectCategoryTree } from './categoryTree';
 import { derivedId, EARLIEST_STAMP, stampAfter, type Command } from './command';
 import { nextSortOrder } from './ordering';
-import { indexById, type Category } from './records';
+import { indexById, type Category, type CategoryKind } from './records';
 
 const COMMON = [
   ['groceries', 'expense', 'cart', 'green'],
@@ -28,21 +30,25 @@ export function commonCategoryId(key: CommonCategory): string {
   return derivedId('category', key);
 }
 
-export function addCommonCategories(nameOf: (key: CommonCategory) => string): Command {
+/** Both kinds, unless `only` names one. */
+export function addCommonCategories(nameOf: (key: CommonCategory) => string, only?: CategoryKind): Command {
   return (ledger, device) => {
     const stored = indexById(ledger.categories);
+    const tree = selectCategoryTree(ledger);
     const first = nextSortOrder(ledger.categories);
     const categories = COMMON.flatMap(([key, kind, icon, swatch], at): Category[] => {
       const id = commonCategoryId(key);
       const previous = stored.get(id);
       // A merged one stays merged: bringing it back would move its operations again.
-      if (previous && (!previous.deleted || previous.mergedInto)) return [];
+      if (previous && !tree.resolve(id)?.deleted) return [];
+      const name = nameOf(key);
+      if ((only && kind !== only) || namesakeAmong(categoriesUnder(tree, kind), name)) return [];
       // The earliest stamp lets another phone's renaming or deletion of the same category stand.
       const updatedAt = previous ? stampAfter(previous, device) : EARLIEST_STAMP;
       return [
         {
           id,
-          name: nameOf(key),
+          name,
           kind,
           icon,
           color: SWATCHES[swatch],

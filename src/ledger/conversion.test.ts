@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { convert, selectRateBook } from './conversion';
 import { selectSymbols } from './currencies';
 import { amountText, moneyOf } from './money/money';
@@ -50,4 +51,33 @@ test('currencies in use that share a symbol show their codes', () => {
   const accounts = [account('A', 'USD', '0.00'), account('B', 'CAD', '0.00')];
   expect(['EUR', 'USD', 'CAD'].map(selectSymbols(tablesWith({ accounts })))).toEqual(['€', 'USD', 'CAD']);
   expect(['USD', 'CAD'].map(selectSymbols(tablesWith({ accounts: [accounts[0]] })))).toEqual(['$', 'CAD']);
+});
+
+test('thirds and sixths that add up to exactly half a cent round away from zero', () => {
+  const rates = [rate('USD', '3', { inverted: true }), rate('GBP', '6', { inverted: true })];
+  expect(converted(rates, [moneyOf('0.01', 'USD'), moneyOf('0.01', 'GBP')])).toEqual(['0.01']);
+  expect(converted(rates, [moneyOf('-0.01', 'USD'), moneyOf('-0.01', 'GBP')])).toEqual(['-0.01']);
+});
+
+test('any dated amounts convert as a plain sum of fractions does', () => {
+  const day = fc.integer({ min: 10, max: 28 }).map((at) => `2027-01-${at}`);
+  const quote = fc.record({ day, thousandths: fc.integer({ min: 1, max: 9000 }), inverted: fc.boolean() });
+  const quotes = fc.uniqueArray(quote, { selector: (each) => each.day, minLength: 1 });
+  const amounts = fc.array(fc.record({ day, cents: fc.bigInt(-(10n ** 16n), 10n ** 16n) }));
+  const property = fc.property(quotes, amounts, (known, spent) => {
+    const oldestFirst = [...known].sort((a, b) => (a.day < b.day ? -1 : 1));
+    let [top, bottom] = [0n, 1n];
+    for (const each of spent) {
+      const used = oldestFirst.findLast((one) => one.day <= each.day) ?? oldestFirst[0];
+      const [up, down] = used.inverted ? [1000n, BigInt(used.thousandths)] : [BigInt(used.thousandths), 1000n];
+      [top, bottom] = [top * down + each.cents * up * bottom, bottom * down];
+    }
+    const rates = known.map((each) =>
+      rate('USD', (each.thousandths / 1000).toFixed(3), { date: each.day, inverted: each.inverted }),
+    );
+    const money = spent.map((each) => ({ ...moneyOf(String(each.cents), 'USD'), day: each.day }));
+    const { total } = convert(selectRateBook(tablesWith({ rates })), money);
+    expect(String(total.minor)).toBe(String((2n * top + (top < 0n ? -bottom : bottom)) / (2n * bottom)));
+  });
+  fc.assert(property, { seed: 4, numRuns: 300 });
 });

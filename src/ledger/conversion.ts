@@ -2,9 +2,10 @@
 import { createSelector } from 'reselect';
 import { selectReferenceCode } from './currencies';
 import type { Day } from './days';
-import { dividedBy, fractionOf, plus, reciprocal, times, type Fraction } from './money/fraction';
-import type { CurrencyCode } from './money/iso4217';
-import { addTo, majorUnits, roundedMoney, type Minor, type Money } from './money/money';
+import { dividedBy, fractionOf, reciprocal, times, type Fraction } from './money/fraction';
+import { currencyInfo, type CurrencyCode } from './money/iso4217';
+import { addTo, majorUnits, ZERO, type Minor, type Money } from './money/money';
+import { roundedSum } from './money/roundedSum';
 import { compareText } from './ordering';
 import { alive, type Rate, type Tables } from './records';
 
@@ -42,19 +43,46 @@ export const selectRateBook = createSelector(
 /** The newest rate or, for a day, the newest on or before it, else the oldest known. */
 export function rateFor(book: RateBook, code: CurrencyCode, day?: Day): Rate | undefined {
   const rates = book.history.get(code) ?? [];
-  return day === undefined ? rates[0] : (rates.find((rate) => rate.date <= day) ?? rates[rates.length - 1]);
+  if (day === undefined) return rates[0];
+  let newer = 0;
+  let older = rates.length - 1;
+  while (newer < older) {
+    const middle = (newer + older) >> 1;
+    if ((rates[middle] as Rate).date <= day) older = middle;
+    else newer = middle + 1;
+  }
+  return rates[newer];
 }
 
+const ONE = fractionOf('1');
+const worths = new WeakMap<object, Fraction>();
+
 /** What one unit of the rate's currency is worth in its base. */
-export function worthOf({ value, inverted }: Pick<Rate, 'value' | 'inverted'>): Fraction {
-  return inverted ? reciprocal(fractionOf(value)) : fractionOf(value);
+export function worthOf(rate: Pick<Rate, 'value' | 'inverted'>): Fraction {
+  let worth = worths.get(rate);
+  if (!worth) {
+    worth = rate.inverted ? reciprocal(fractionOf(rate.value)) : fractionOf(rate.value);
+    worths.set(rate, worth);
+  }
+  return worth;
 }
 
 /** What one unit is worth in the reference currency. */
 export function unitWorth(book: RateBook, code: CurrencyCode, day?: Day): Fraction | undefined {
-  if (code === book.referenceCode) return fractionOf('1');
+  if (code === book.referenceCode) return ONE;
   const rate = rateFor(book, code, day);
   return rate && worthOf(rate);
+}
+
+/** Whole numbers add far quicker than fractions, so amounts that share a currency and a day are added first. */
+function sumsOf(amounts: readonly DatedMoney[]): Map<CurrencyCode, Map<Day | undefined, Minor>> {
+  const sums = new Map<CurrencyCode, Map<Day | undefined, Minor>>();
+  for (const { minor, code, day } of amounts) {
+    const byDay = sums.get(code);
+    if (byDay) addTo(byDay, day, minor);
+    else sums.set(code, new Map([[day, minor]]));
+  }
+  return sums;
 }
 
 /** The exact sum of amount × rate, rounded once. */
@@ -63,20 +91,17 @@ export function convert(
   amounts: readonly DatedMoney[],
   to: CurrencyCode = book.referenceCode,
 ): Converted {
-  const sums = new Map<string, Minor>();
-  for (const { minor, code, day = '' } of amounts) addTo(sums, code + day, minor);
-
-  let exact = fractionOf('0');
+  const terms: Fraction[] = [];
   const missing = new Set<CurrencyCode>();
-  for (const [key, minor] of sums) {
-    const code = key.slice(0, 3);
-    const day = key.slice(3) || undefined;
-    const amount = majorUnits({ minor, code });
-    const source = unitWorth(book, code, day);
-    const target = unitWorth(book, to, day);
-    if (code === to) exact = plus(exact, amount);
-    else if (source && target) exact = plus(exact, times(amount, dividedBy(source, target)));
-    else if (!minor.isZero()) missing.add(source ? to : code);
+  for (const [code, byDay] of sumsOf(amounts)) {
+    const { bottom } = majorUnits({ minor: ZERO, code });
+    byDay.forEach((top, day) => {
+      if (top.isZero()) return;
+      const source = code === to ? ONE : unitWorth(book, code, day);
+      const target = code === to ? ONE : unitWorth(book, to, day);
+      if (source && target) terms.push(times({ top, bottom }, target === ONE ? source : dividedBy(source, target)));
+      else missing.add(source ? to : code);
+    });
   }
-  return { total: roundedMoney(exact, to), missing: [...missing].sort() };
+  return { total: { minor: roundedSum(terms, currencyInfo(to).decimals), code: to }, missing: [...missing].sort() };
 }

@@ -2,10 +2,12 @@
 import { selectAccountsById } from './accounts';
 import { convert, selectRateBook, unitWorth, worthOf } from './conversion';
 import type { Ledger } from './ledger';
+import { MAX_DECIMAL_PLACES } from './limits';
 import {
   compareFractions,
   decimalText,
   dividedBy,
+  fractionOf,
   reciprocal,
   type DecimalText,
   type Fraction,
@@ -31,12 +33,22 @@ export function quoteOf({ currencyCode, baseCode, value, inverted }: RateTerms):
   return inverted ? { unit: baseCode, value, worth: currencyCode } : { unit: currencyCode, value, worth: baseCode };
 }
 
+function wholeDigits({ top, bottom }: Fraction): number {
+  return top.divide(bottom).toString().length;
+}
+
 /** A worth to `digits` significant digits, in the direction where it is at least 1 and so has no leading zeros. */
 export function roundedRate(worth: Fraction, digits: number = QUOTED_DIGITS): Pick<Rate, 'value' | 'inverted'> {
   const inverted = worth.top.lesser(worth.bottom);
   const size = inverted ? reciprocal(worth) : worth;
-  const wholeDigits = size.top.divide(size.bottom).toString().length;
-  return { value: decimalText(size, Math.max(0, digits - wholeDigits)), inverted };
+  return { value: decimalText(size, Math.max(0, digits - wholeDigits(size))), inverted };
+}
+
+/** A rate's value read the other way round, to about as many digits as a quote has. */
+export function oppositeValue(value: DecimalText): DecimalText {
+  const rate = fractionOf(value);
+  if (rate.top.lesser(rate.bottom)) return roundedRate(rate).value;
+  return decimalText(reciprocal(rate), Math.min(QUOTED_DIGITS - 1 + wholeDigits(rate), MAX_DECIMAL_PLACES));
 }
 
 function impliedTerms(amount: Money, inBase: Money): RateTerms {

@@ -7,7 +7,7 @@ import type { Ledger } from './ledger';
 import { dividedBy, type DecimalText, type Fraction } from './money/fraction';
 import type { CurrencyCode } from './money/iso4217';
 import { aboveZero, parseDecimal, type DecimalMark } from './money/parse';
-import { alive, type Rate } from './records';
+import { alive, type LedgerRecord, type Rate, type Stamp } from './records';
 import { checkFields, refuse } from './refusal';
 
 export interface RateInput {
@@ -25,6 +25,10 @@ export interface RateInput {
 /** A pair has one rate a day, under the same id on every phone. */
 export function rateId(currencyCode: CurrencyCode, baseCode: CurrencyCode, date: Day): string {
   return `${currencyCode}/${baseCode}/${date}`;
+}
+
+export function rateRecord(fields: Omit<Rate, keyof LedgerRecord>, updatedAt: Stamp): Rate {
+  return { id: rateId(fields.currencyCode, fields.baseCode, fields.date), ...fields, updatedAt, deleted: false };
 }
 
 export function checkRateValue(typed: string, mark: DecimalMark): DecimalText {
@@ -61,8 +65,7 @@ export function checkRate(input: RateInput, ledger: Ledger, device: Device): Rat
       return input.date;
     },
   });
-  const updatedAt = stampAfter(previous, device);
-  return { id, currencyCode, baseCode, date, value: rate, inverted, updatedAt, deleted: false };
+  return rateRecord({ currencyCode, baseCode, date, value: rate, inverted }, stampAfter(previous, device));
 }
 
 export function saveRate(input: RateInput): Command {

@@ -110,7 +110,9 @@ test.each([
 
 test('the balance after saving counts an edited operation once, and a fee too', () => {
   expect(amountText(balanceAfter({ ...edit(move), amount: '30' }, 'cash', ledger, device))).toBe('150.00');
-  expect(amountText(balanceAfter({ ...toYen, fee: '1.5' }, 'cash', ledger, device))).toBe('88.50');
+  expect(amountText(balanceAfter({ ...toYen, targetAmount: '1600', fee: '1.5' }, 'cash', ledger, device))).toBe(
+    '88.50',
+  );
 });
 
 test('an earlier note is found by the start of any word, and brings its amount only where none is typed', () => {

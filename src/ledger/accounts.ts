@@ -1,15 +1,15 @@
-// Accounts: which ones there are, and adding or editing one.
+// Accounts: which ones there are, and adding, editing, ordering, archiving and deleting them.
 import { createSelector } from 'reselect';
-import { nextVersion, todayOn, tombstoneOf, type Command } from './command';
+import { nextVersion, requireLive, revised, todayOn, tombstoneOf, type Command } from './command';
 import { currencyRecords } from './currencies';
 import type { Ledger } from './ledger';
 import type { CurrencyCode } from './money/iso4217';
 import { parseAmount } from './money/parse';
-import { bySortOrder, nextSortOrder } from './ordering';
+import { bySortOrder, moved, nextSortOrder } from './ordering';
 import { saveRate } from './rates';
 import { alive, indexById, type Account } from './records';
 import { checkFields, refuse } from './refusal';
-import { checkName } from './text';
+import { checkName, fold } from './text';
 
 /** In the user's order, archived ones too. A deleted account that another phone has used shows as archived. */
 export const selectAccounts = createSelector(
@@ -39,6 +39,11 @@ export const selectAccountsById = createSelector(
   (stored, shown): ReadonlyMap<string, Account> => indexById([...stored, ...shown]),
 );
 
+/** It is refused where a sync or another window has deleted it meanwhile. */
+export function requireAccount(ledger: Ledger, id: string): Account {
+  return requireLive(selectAccounts(ledger), id);
+}
+
 export function isAccountInUse(ledger: Ledger, id: string): boolean {
   return (
     ledger.operations.tallies.has(id) ||
@@ -59,6 +64,20 @@ export interface AccountInput {
   readonly rateInverted?: boolean;
 }
 
+/** A CSV file knows an account by its name and currency. Namesakes that a sync has joined can still be edited. */
+function checkFreeName(ledger: Ledger, input: AccountInput): string {
+  const name = checkName(input.name);
+  const namesakes = selectAccounts(ledger).filter(
+    (account) => account.currencyCode === input.currencyCode && fold(account.name) === fold(name),
+  );
+  const [other] = namesakes;
+  if (!other || namesakes.some(({ id }) => id === input.id)) return name;
+  return refuse(other.archived ? 'accounts.nameArchived' : 'accounts.nameTaken', {
+    name: other.name,
+    code: other.currencyCode,
+  });
+}
+
 /** The saved account is the first of the change's accounts. */
 export function saveAccount(input: AccountInput): Command {
   return (ledger, device) => {
@@ -66,7 +85,7 @@ export function saveAccount(input: AccountInput): Command {
     const previous = input.id ? (selectAccountsById(ledger).get(input.id) ?? refuse('problems.gone')) : undefined;
     const relabelled = previous && previous.currencyCode !== currencyCode ? previous : undefined;
     const checked = checkFields({
-      name: () => checkName(input.name),
+      name: () => checkFreeName(ledger, input),
       currencyCode: () =>
         relabelled &&
         isAccountInUse(ledger, relabelled.id) &&
@@ -94,4 +113,19 @@ export function saveAccount(input: AccountInput): Command {
       rates: checked.rate.rates,
     };
   };
+}
+
+export function setArchived(id: string, archived: boolean): Command {
+  return (ledger, device) => ({ accounts: [revised(requireAccount(ledger, id), { archived }, device)] });
+}
+
+export function deleteAccount(id: string): Command {
+  return (ledger, device) =>
+    isAccountInUse(ledger, id)
+      ? refuse('accounts.inUse')
+      : { accounts: [tombstoneOf(requireAccount(ledger, id), device)] };
+}
+
+export function moveAccount(id: string, step: 1 | -1): Command {
+  return (ledger, device) => ({ accounts: moved(selectActiveAccounts(ledger), id, step, device) });
 }

@@ -3,7 +3,8 @@ import { createSelector } from 'reselect';
 import { selectAccounts } from './accounts';
 import { convert, selectRateBook, type Converted } from './conversion';
 import type { Ledger, Tally } from './ledger';
-import { minorOf, ZERO, type Minor, type Money } from './money/money';
+import type { CurrencyCode } from './money/iso4217';
+import { addTo, minorOf, ZERO, type Minor, type Money } from './money/money';
 import type { Account, Movement, Operation } from './records';
 
 export interface AccountBalance {
@@ -59,3 +60,33 @@ export const selectTotal = createSelector([selectBalances, selectRateBook], (bal
     balances.map(({ balance }) => balance),
   ),
 );
+
+export interface Holdings {
+  /** The accounts above zero and those below it, each in the reference currency. `owed` is not negative. */
+  readonly held: Money;
+  readonly owed: Money;
+  /** Currencies left out of either. Two accounts that cancel out are missing here, though not from the total. */
+  readonly missing: readonly CurrencyCode[];
+  /** Unconverted, in the order of each currency's first account. */
+  readonly subtotals: readonly Money[];
+}
+
+export const selectHoldings = createSelector([selectBalances, selectRateBook], (balances, book): Holdings => {
+  const amounts = balances.map(({ balance }) => balance);
+  const held = convert(
+    book,
+    amounts.filter(({ minor }) => minor.isPositive()),
+  );
+  const owed = convert(
+    book,
+    amounts.filter(({ minor }) => minor.isNegative()),
+  );
+  const sums = new Map<CurrencyCode, Minor>();
+  for (const { code, minor } of amounts) addTo(sums, code, minor);
+  return {
+    held: held.total,
+    owed: { ...owed.total, minor: owed.total.minor.abs() },
+    missing: [...new Set([...held.missing, ...owed.missing])].sort(),
+    subtotals: [...sums].map(([code, minor]) => ({ code, minor })),
+  };
+});

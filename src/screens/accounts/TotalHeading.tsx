@@ -4,6 +4,11 @@ import { useLedger } from '../../hooks/useLedger';
 import { useShowMoney } from '../../hooks/useShowMoney';
 import { selectTotal } from '../../ledger/balances';
 import { t } from '../../services/texts';
+import { SIZE, SPACE } from '../../styles/tokens';
+import { FittedFigure } from './FittedFigure';
+
+/** The gutters and two buttons. */
+const BESIDE = 2 * (SPACE.l + SIZE.touch);
 
 /** The total of all accounts, in a screen's top bar. */
 export function TotalHeading({ testID }: { testID?: string }): ReactNode {
@@ -14,9 +19,9 @@ export function TotalHeading({ testID }: { testID?: string }): ReactNode {
       <Words variant="caption" tone="muted">
         {t('accounts.total')}
       </Words>
-      <Words variant="figureTotal" role="heading" testID={testID}>
+      <FittedFigure beside={BESIDE} variant="figureTotal" role="heading" testID={testID}>
         {showMoney(total)}
-      </Words>
+      </FittedFigure>
     </>
   );
 }

@@ -1,51 +1,59 @@
-import { FlashList } from '@shopify/flash-list';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Disc } from '../../components/Disc';
-import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Row';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Words } from '../../components/Words';
+import { useBackKey } from '../../hooks/useBackKey';
 import { useLedger } from '../../hooks/useLedger';
-import { useShowMoney } from '../../hooks/useShowMoney';
-import { selectAccountsById } from '../../ledger/accounts';
-import { effectOn } from '../../ledger/balances';
-import { selectCategoryTree } from '../../ledger/categoryTree';
-import { showDay } from '../../services/locale';
 import { t } from '../../services/texts';
 import { TotalHeading } from '../accounts/TotalHeading';
-import { openEditor } from '../editor/openEditor';
+import { SearchPanel } from '../filter/SearchPanel';
+import { BulkPanel } from './BulkPanel';
+import { OperationList } from './OperationList';
+import { SelectionHeading } from './SelectionHeading';
+import { useSelection } from './useSelection';
 
+/** The first tab. While selecting, the count and the bulk actions take the place of the total and the search. */
 export function OperationsTab(): ReactNode {
-  const pages = useLedger((ledger) => ledger.operations.pages);
-  const accounts = useLedger(selectAccountsById);
-  const tree = useLedger(selectCategoryTree);
-  const showMoney = useShowMoney();
+  const { navigate } = useNavigation();
+  const hasOperations = useLedger((ledger) => ledger.operations.count > 0);
+  const selection = useSelection();
+  const { ids, select, stop } = selection;
+  useBackKey(stop, useIsFocused() && ids !== undefined);
   return (
-    <Screen tab title={<TotalHeading />} scrolls={false}>
-      <FlashList
-        data={pages.flatMap((page) => page.live)}
-        keyExtractor={({ id }) => id}
-        ListEmptyComponent={<EmptyState icon="receipt-outline" title={t('operations.empty')} />}
-        renderItem={({ item: operation }) => {
-          const account = accounts.get(operation.accountId);
-          if (!account) return null;
-          const { name, color } = tree.resolve(operation.categoryId) ?? account;
-          return (
-            <Row
-              label={name}
-              detail={showDay(operation.date)}
-              leading={<Disc icon="pricetag" color={color} />}
-              trailing={
-                <Words variant="figure">
-                  {showMoney({ minor: effectOn(account.id, operation), code: account.currencyCode })}
-                </Words>
-              }
-              onPress={() => openEditor({ action: 'edit', operation })}
-              testID={`operation-${operation.id}`}
+    <Screen
+      tab
+      scrolls={false}
+      title={ids ? <SelectionHeading count={ids.size} onSelect={select} /> : <TotalHeading />}
+      actions={
+        ids ? (
+          <IconButton icon="close" label={t('operations.bulk.stop')} onPress={stop} testID="select-stop" />
+        ) : (
+          hasOperations && (
+            <IconButton
+              icon="checkmark-circle-outline"
+              tone="muted"
+              label={t('operations.bulk.start')}
+              onPress={() => select([])}
+              testID="select-start"
             />
-          );
-        }}
-      />
+          )
+        )
+      }
+    >
+      {ids ? (
+        <BulkPanel ids={ids} onDone={stop} />
+      ) : (
+        <SearchPanel>
+          <IconButton
+            icon="trash-outline"
+            tone="muted"
+            label={t('operations.recentlyDeleted')}
+            onPress={() => navigate('recentlyDeleted')}
+            testID="open-deleted"
+          />
+        </SearchPanel>
+      )}
+      <OperationList selection={selection} />
     </Screen>
   );
 }

@@ -1,0 +1,70 @@
+// The operations that a filter lets through.
+import { createSelector } from 'reselect';
+import { selectCategoryTree, type CategoryTree } from '../categoryTree';
+import { perPage, type Ledger, type OperationPage } from '../ledger';
+import type { Operation } from '../records';
+import { fold } from '../text';
+import { countsAs } from './countsAs';
+import { selectCriteria, type Criteria, type Criterion } from './criteria';
+import { UNCATEGORISED, type OperationFilter, type Period } from './filter';
+import { compileSearch } from './search';
+
+export interface Matcher {
+  readonly matches: Criterion;
+  /** The page's live matches, newest first. The same page gives the same list, so results can be cached by it. */
+  readonly inPage: (page: OperationPage) => readonly Operation[];
+}
+
+const never: Criterion = () => false;
+
+const foldedNotes = perPage((page) => page.live.map(({ note }) => fold(note)));
+
+function byChosenCategories(ids: readonly string[], criteria: Criteria, tree: CategoryTree): Criterion {
+  const chosen = new Set(ids.map((id) => tree.resolve(id)));
+  const inChosen = criteria.byCategory((category) => chosen.has(category)) ?? never;
+  if (!ids.includes(UNCATEGORISED)) return inChosen;
+  return (operation) =>
+    tree.resolve(operation.categoryId) ? inChosen(operation) : countsAs(operation, tree) !== undefined;
+}
+
+function allOf(tests: readonly (Criterion | undefined | false)[]): Criterion | undefined {
+  return tests.reduce<Criterion | undefined>(
+    (first, next) => (first && next ? (operation) => first(operation) && next(operation) : next || first),
+    undefined,
+  );
+}
+
+/** The filter, compiled. It stays the same object across saves of operations. */
+export const selectMatcher = createSelector(
+  [selectCriteria, (ledger: Ledger) => selectCategoryTree(ledger), (_: Ledger, filter: OperationFilter) => filter],
+  (criteria, tree, { from = '', to = '9999', accountIds, categoryIds, currencyCodes, search }): Matcher => {
+    const found = compileSearch(search, criteria);
+    const chosen = allOf([
+      categoryIds.length > 0 && byChosenCategories(categoryIds, criteria, tree),
+      accountIds.length > 0 && (criteria.byAccount(({ id }) => accountIds.includes(id)) ?? never),
+      currencyCodes.length > 0 && (criteria.byAccount((each) => currencyCodes.includes(each.currencyCode)) ?? never),
+    ]);
+    const chosenInPeriod: Criterion = (operation) =>
+      operation.date >= from && operation.date <= to && (!chosen || chosen(operation));
+    return {
+      matches: (operation) => chosenInPeriod(operation) && (!found || found(operation, fold(operation.note))),
+      inPage: perPage((page) => {
+        const test = page.oldest >= from && page.newest <= to ? chosen : chosenInPeriod;
+        const notes = found && foldedNotes(page);
+        const searched = notes ? page.live.filter((operation, at) => found(operation, notes[at] ?? '')) : page.live;
+        return test ? searched.filter(test) : searched;
+      }),
+    };
+  },
+);
+
+/** The loaded pages that can hold a day of the period. */
+export function pagesIn(ledger: Ledger, { from, to }: Period): OperationPage[] {
+  return ledger.operations.pages.filter(({ newest, oldest }) => (!from || newest >= from) && (!to || oldest <= to));
+}
+
+/** Newest first. It is all of them once `isLoadedFrom(ledger.operations, filter.from)`. */
+export function matchingOperations(ledger: Ledger, filter: OperationFilter): Operation[] {
+  // `concat` copies whole runs, and is many times quicker than `flatMap`.
+  return ([] as Operation[]).concat(...pagesIn(ledger, filter).map(selectMatcher(ledger, filter).inPage));
+}

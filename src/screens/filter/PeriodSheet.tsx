@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { DayField } from '../../components/form/DayField';
+import { Sheet } from '../../components/overlay/Sheet';
+import { changeFilter, useFilter } from '../../hooks/useFilter';
+import { useToday } from '../../hooks/useToday';
+import { PRESET_NAMES, presetOf, PRESETS, withEnd } from '../../ledger/filter/periods';
+import { t } from '../../services/texts';
+import { SPACE } from '../../styles/tokens';
+import { PartFooter } from './PartFooter';
+
+const ENDS = ['from', 'to'] as const;
+
+/** The filter's dates: a preset, or either end by itself. */
+export function PeriodSheet({ close }: { close: () => void }): ReactNode {
+  const filter = useFilter();
+  const today = useToday();
+  const chosen = presetOf(filter, today);
+  return (
+    <Sheet
+      title={t('common.date')}
+      onClose={close}
+      footer={<PartFooter onClear={() => changeFilter(PRESETS.always())} close={close} />}
+    >
+      <View role="radiogroup" aria-label={t('common.date')} style={styles.presets}>
+        {PRESET_NAMES.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`operations.filter.presets.${name}`)}
+            chosen={name === chosen}
+            onPress={() => {
+              changeFilter(PRESETS[name](today));
+              close();
+            }}
+            testID={`filter-preset-${name}`}
+          />
+        ))}
+      </View>
+      {ENDS.map((end) => (
+        <DayField
+          key={end}
+          label={t(`operations.filter.${end}`)}
+          value={filter[end] ?? ''}
+          onChange={(day) => changeFilter(withEnd(filter, end, day))}
+          testID={`filter-${end}`}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s } });

@@ -3,11 +3,10 @@ import { createSelector } from 'reselect';
 import { selectCategoryTree, type CategoryTree } from '../categoryTree';
 import { perPage, type Ledger, type OperationPage } from '../ledger';
 import type { Operation } from '../records';
-import { fold } from '../text';
 import { countsAs } from './countsAs';
 import { selectCriteria, type Criteria, type Criterion } from './criteria';
 import { UNCATEGORISED, type OperationFilter, type Period } from './filter';
-import { compileSearch } from './search';
+import { compileSearch, foldNotes } from './search';
 
 export interface Matcher {
   readonly matches: Criterion;
@@ -17,7 +16,7 @@ export interface Matcher {
 
 const never: Criterion = () => false;
 
-const foldedNotes = perPage((page) => page.live.map(({ note }) => fold(note)));
+const foldedNotes = perPage((page) => foldNotes(page.live));
 
 function byChosenCategories(ids: readonly string[], criteria: Criteria, tree: CategoryTree): Criterion {
   const chosen = new Set(ids.map((id) => tree.resolve(id)));
@@ -47,11 +46,10 @@ export const selectMatcher = createSelector(
     const chosenInPeriod: Criterion = (operation) =>
       operation.date >= from && operation.date <= to && (!chosen || chosen(operation));
     return {
-      matches: (operation) => chosenInPeriod(operation) && (!found || found(operation, fold(operation.note))),
+      matches: (operation) => chosenInPeriod(operation) && (!found || found(foldNotes([operation]))(operation, 0)),
       inPage: perPage((page) => {
         const test = page.oldest >= from && page.newest <= to ? chosen : chosenInPeriod;
-        const notes = found && foldedNotes(page);
-        const searched = notes ? page.live.filter((operation, at) => found(operation, notes[at] ?? '')) : page.live;
+        const searched = found ? page.live.filter(found(foldedNotes(page))) : page.live;
         return test ? searched.filter(test) : searched;
       }),
     };

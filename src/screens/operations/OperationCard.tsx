@@ -49,6 +49,7 @@ export const OperationCard = memo(function OperationCard({
   const selecting = selected !== undefined;
   const [uncovered, setUncovered] = useState<SwipeAction>();
   const [armed, setArmed] = useState(false);
+  const [held, setHeld] = useState(false);
   const row = useRef<SwipeRow<never>>(null);
   // The list hands this view to another operation, perhaps while it is still sliding back.
   useLayoutEffect(() => row.current?.closeRowWithoutAnimation(), [operation.id]);
@@ -63,7 +64,10 @@ export const OperationCard = memo(function OperationCard({
     enabled: !selecting,
     maxDistance: DRIFT,
     runOnJS: true,
-    onActivate: () => void openMenu(),
+    onActivate: () => {
+      setHeld(true);
+      void openMenu().finally(() => setHeld(false));
+    },
   });
   const press = (): void => {
     if (selecting) onToggle(operation.id);
@@ -101,6 +105,8 @@ export const OperationCard = memo(function OperationCard({
           accessibilityActions={selecting ? [] : [{ name: 'longpress', label: t('operations.moreActions') }]}
           onAccessibilityAction={() => void openMenu()}
           onPress={press}
+          // A browser would turn the lifted finger into a click on the menu that has just opened beneath it.
+          onTouchEnd={(event) => held && event.preventDefault()}
           testID={`operation-${operation.id}`}
         >
           <CardFace facts={facts} selected={selected} />

@@ -7,6 +7,7 @@ import { useScreenLedger } from '../../hooks/useScreenLedger';
 import { matchingOperations } from '../../ledger/filter/matching';
 import { isLoadedFrom } from '../../ledger/ledger';
 import { t } from '../../services/texts';
+import { SIZE } from '../../styles/tokens';
 
 interface Props {
   count: number;
@@ -31,6 +32,7 @@ export function SelectionHeading({ count, onSelect }: Props): ReactNode {
         disabled={!loaded}
         onPress={() => onSelect(all ? [] : matches.map(({ id }) => id))}
         testID="select-all"
+        style={styles.button}
       />
     </View>
   );
@@ -38,4 +40,5 @@ export function SelectionHeading({ count, onSelect }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  button: { minHeight: SIZE.touch },
 });

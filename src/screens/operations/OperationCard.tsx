@@ -60,15 +60,18 @@ export const OperationCard = memo(function OperationCard({
     if (choice === 'select') onToggle(operation.id);
     else if (choice) actOn(operation, choice);
   };
-  const hold = useLongPressGesture({
+  const holding = {
     enabled: !selecting,
     maxDistance: DRIFT,
     runOnJS: true,
+    // Lets a browser scroll. The detector's own setting is wiped each time that the gesture is configured.
+    touchAction: 'pan-y',
     onActivate: () => {
       setHeld(true);
       void openMenu().finally(() => setHeld(false));
     },
-  });
+  };
+  const hold = useLongPressGesture(holding);
   const press = (): void => {
     if (selecting) onToggle(operation.id);
     // A swipe with a mouse ends in a click.

@@ -4,7 +4,8 @@ const core = ['ledger', 'storage', 'styles', 'locales'].map((folder) => `<rootDi
 const compiled = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [first, ...rest] = preset.transformIgnorePatterns;
-  const modules = 'uuid|d3-|fast-check|pure-rand|@noble|@shopify|make-plural|country-to-currency|';
+  const modules =
+    'uuid|d3-|fast-check|pure-rand|@noble|@shopify|make-plural|country-to-currency|p-retry|is-network-error|';
   return {
     transform: { '\\.m?[jt]sx?$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [first.replace('(?!(', `(?!(${modules}`), ...rest],

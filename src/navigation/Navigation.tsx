@@ -5,14 +5,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useColors } from '../context/Palette';
 import { AccountsTab } from '../screens/accounts/AccountsTab';
+import { BackupPage } from '../screens/backup/BackupPage';
 import { CategoriesPage } from '../screens/categories/CategoriesPage';
 import { CurrenciesPage } from '../screens/currencies/CurrenciesPage';
 import { MoreTab } from '../screens/more/MoreTab';
+import { navigator } from '../screens/navigator';
 import { OperationsTab } from '../screens/operations/OperationsTab';
 import { RecentlyDeletedPage } from '../screens/operations/RecentlyDeletedPage';
 import { ReportsTab } from '../screens/reports/ReportsTab';
 import type { Routes, TabRoutes } from '../screens/routes';
+import { SettingsPage } from '../screens/settings/SettingsPage';
 import { StatementPage } from '../screens/statement/StatementPage';
+import { TemplatesPage } from '../screens/templates/TemplatesPage';
 import { UtilitiesTab } from '../screens/utilities/UtilitiesTab';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -33,13 +37,20 @@ function Tabs(): ReactNode {
 
 export function Navigation(): ReactNode {
   return (
-    <NavigationContainer theme={useColors().dark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigator}
+      theme={useColors().dark ? DarkTheme : DefaultTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="statement" component={StatementPage} />
         <Stack.Screen name="recentlyDeleted" component={RecentlyDeletedPage} />
         <Stack.Screen name="categories" component={CategoriesPage} />
         <Stack.Screen name="currencies" component={CurrenciesPage} />
+        <Stack.Screen name="templates" component={TemplatesPage} />
+        <Stack.Screen name="backup" component={BackupPage} />
+        <Stack.Screen name="settings" component={SettingsPage} />
       </Stack.Navigator>
     </NavigationContainer>
   );

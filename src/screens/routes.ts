@@ -9,6 +9,9 @@ export type Routes = {
   recentlyDeleted: undefined;
   categories: undefined;
   currencies: undefined;
+  templates: undefined;
+  backup: undefined;
+  settings: undefined;
 };
 
 declare global {

@@ -28,6 +28,16 @@ export function MoreTab(): ReactNode {
           onPress={() => navigate('recentlyDeleted')}
           testID="more-deleted"
         />
+        <Row icon="repeat" label={t('templates.title')} onPress={() => navigate('templates')} testID="more-templates" />
+      </Group>
+      <Group>
+        <Row icon="cloud-outline" label={t('backup.title')} onPress={() => navigate('backup')} testID="more-backup" />
+        <Row
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('settings')}
+          testID="more-settings"
+        />
       </Group>
     </Screen>
   );

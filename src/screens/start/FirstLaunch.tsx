@@ -13,6 +13,7 @@ import { store } from '../../services/store';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
 import { restoreFrom } from '../backup/restoreFlow';
+import { ConnectDriveButton } from '../drive/ConnectDriveButton';
 
 /** Asks only for the reference currency. */
 export function FirstLaunch(): ReactNode {
@@ -37,6 +38,7 @@ export function FirstLaunch(): ReactNode {
           onPress={() => restoreFrom(pickText)}
           testID="restore-backup"
         />
+        <ConnectDriveButton />
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -1,1 +1,4 @@
-export const templates = { title: 'Templates' };
+export const templates = {
+  title: 'Templates',
+  noLongerDue: 'This date has been confirmed, skipped or changed in the meantime.',
+};

@@ -1,0 +1,11 @@
+// Where a phone keeps its Google tokens: the Keychain or Keystore.
+import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
+
+const KEY = 'google-grant';
+
+export const vault = {
+  read: (): Promise<string | null> => getItemAsync(KEY),
+  write: (text: string): Promise<void> =>
+    setItemAsync(KEY, text, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+  clear: (): Promise<void> => deleteItemAsync(KEY),
+};

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { SIZE } from '../styles/tokens';
 
@@ -10,10 +10,21 @@ type Props = Omit<PressableProps, 'style' | 'children'> & {
 };
 
 /** Anything that can be tapped: large enough for a thumb, labelled, and visibly pressed. */
-export function Touch({ label, style, role = 'button', onPress, ...rest }: Props): ReactNode {
+export function Touch({ label, style, role = 'button', onPress, onLongPress, ...rest }: Props): ReactNode {
+  const held = useRef(false);
+  const holding: PressableProps | null | undefined = onLongPress && {
+    onTouchStart: () => (held.current = false),
+    onLongPress: (event) => {
+      held.current = true;
+      onLongPress(event);
+    },
+    // In a browser, lifting the finger would click on whatever has opened under it.
+    onTouchEnd: (event) => held.current && event.preventDefault(),
+  };
   return (
     <Pressable
       {...rest}
+      {...holding}
       role={role}
       onPress={(event) => void onPress?.(event)}
       aria-label={[label].flat().filter(Boolean).join(', ')}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
@@ -24,7 +24,6 @@ const RING = 50;
 export const BalanceCard = memo(function BalanceCard({ account, balance, worth, today }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const held = useRef(false);
   const { id, name, currencyCode, archived } = account;
   const note = (kind: keyof BalanceNotes, text?: string): ReactNode =>
     text !== undefined && (
@@ -36,11 +35,7 @@ export const BalanceCard = memo(function BalanceCard({ account, balance, worth, 
     <Touch
       label={[name, currencyCode, balance, worth, today]}
       onPress={() => navigation.navigate('statement', { accountId: id })}
-      onTouchStart={() => (held.current = false)}
-      // In a browser, lifting the finger would click on the menu that has opened under it.
-      onTouchEnd={(event) => held.current && event.preventDefault()}
       onLongPress={() => {
-        held.current = true;
         nudge('firm');
         void openAccountMenu(account);
       }}

@@ -5,3 +5,6 @@ export const MAX_WHOLE_DIGITS = 15;
 export const MAX_DECIMAL_PLACES = 12;
 export const MAX_OPERATIONS = 500_000;
 export const MAX_FILE_MEGABYTES = 200;
+export const MAX_CSV_ROW_KILOBYTES = 64;
+/** The accounts, and the categories, that a ledger may have after an import. More means a wrong column. */
+export const MAX_IMPORTED_NAMES = 1000;

@@ -1,5 +1,13 @@
 export const backup = {
   title: 'Backup & sync',
+  heading: 'Backup',
+  create: 'Create backup',
+  createDetail: 'Save everything to a file in a folder that you choose',
+  share: 'Share a backup',
+  restoreDetail: 'Replace the ledger with a backup file',
+  writing: 'Writing the backup',
+  notEncrypted: 'Backups and CSV files are not encrypted. Anyone who has the file can read it.',
+  outgrown: 'This would make the ledger too large for a backup of %{max} MB. Deleted operations count too.',
   saved: 'File saved',
   notSaved: 'The file was not saved',
   folderRefused: 'This folder did not take the file. Choose another one. The device reported: %{reason}',

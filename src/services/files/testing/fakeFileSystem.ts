@@ -47,6 +47,14 @@ export class Directory {
   create() {
     folders.add(this.uri);
   }
+  static async pickDirectoryAsync() {
+    return new Directory('file:///card');
+  }
+  createFile(name: string) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
   list() {
     return [...fakeFiles.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
   }

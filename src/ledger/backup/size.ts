@@ -1,0 +1,25 @@
+// Keeps a ledger small enough to be restored from its own backup. Deleted operations and long notes take room too.
+import { MAX_FILE_MEGABYTES } from '../limits';
+import { mapInSlices, type Pace } from '../pace';
+import type { Operation } from '../records';
+import { refuse } from '../refusal';
+
+/** More than an operation takes with every field at its longest. */
+const MOST_BYTES_EACH = 2100;
+
+/** The rest of the file is left for the other tables, and for years of operations typed in afterwards. */
+const ROOM = 0.8 * MAX_FILE_MEGABYTES * 2 ** 20;
+
+/** Only a note goes beyond ASCII, and a UTF-16 unit takes at most three bytes. */
+function mostBytes(operation: Operation): number {
+  return JSON.stringify(operation).length + ',\n'.length + 2 * operation.note.replace(/[\0-\x7f]+/g, '').length;
+}
+
+export async function requireRestorable(operations: readonly Operation[], pace: Pace): Promise<void> {
+  if (operations.length * MOST_BYTES_EACH <= ROOM) return;
+  let bytes = 0;
+  await mapInSlices(operations, pace, (operation) => {
+    bytes += mostBytes(operation);
+    if (bytes > ROOM) refuse('backup.outgrown', { max: MAX_FILE_MEGABYTES });
+  });
+}

@@ -136,12 +136,17 @@ export interface Reading extends LedgerRecord {
   readonly meterId: string;
   readonly date: Day;
   readonly value: DecimalText;
+  /** Kept for the backup format. A sync can leave it stale, so rules ask `billedSpans` instead. */
   readonly billed: boolean;
+  /** `billed` was set for a bill's line here, rather than by a file that has no lines. */
+  readonly billedByLine?: boolean;
   /** The meter was replaced since the reading before. The two values below may say where each meter stood. */
   readonly replaced?: boolean;
   readonly oldFinalValue?: DecimalText;
   readonly newStartValue?: DecimalText;
 }
+
+export const MAX_BILL_LINES = 100;
 
 /** One meter's part of a bill, as it was worked out when the bill was made. */
 export interface BillLine {

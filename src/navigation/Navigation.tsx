@@ -17,6 +17,10 @@ import type { Routes, TabRoutes } from '../screens/routes';
 import { SettingsPage } from '../screens/settings/SettingsPage';
 import { StatementPage } from '../screens/statement/StatementPage';
 import { TemplatesPage } from '../screens/templates/TemplatesPage';
+import { BillPage } from '../screens/utilities/BillPage';
+import { PremisesPage } from '../screens/utilities/PremisesPage';
+import { ReadingsPage } from '../screens/utilities/ReadingsPage';
+import { TariffsPage } from '../screens/utilities/TariffsPage';
 import { UtilitiesTab } from '../screens/utilities/UtilitiesTab';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -45,6 +49,10 @@ export function Navigation(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="statement" component={StatementPage} />
+        <Stack.Screen name="premises" component={PremisesPage} />
+        <Stack.Screen name="readings" component={ReadingsPage} />
+        <Stack.Screen name="bill" component={BillPage} />
+        <Stack.Screen name="tariffs" component={TariffsPage} />
         <Stack.Screen name="recentlyDeleted" component={RecentlyDeletedPage} />
         <Stack.Screen name="categories" component={CategoriesPage} />
         <Stack.Screen name="currencies" component={CurrenciesPage} />

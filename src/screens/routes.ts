@@ -6,6 +6,10 @@ export type TabRoutes = Record<'operations' | 'accounts' | 'utilities' | 'report
 export type Routes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   statement: { accountId: string };
+  premises: { premisesId: string };
+  readings: { premisesId: string };
+  bill: { billId: string };
+  tariffs: undefined;
   recentlyDeleted: undefined;
   categories: undefined;
   currencies: undefined;

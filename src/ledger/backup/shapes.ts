@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { EARLIEST_STAMP } from '../command';
 import { isDay } from '../days';
 import { isCurrencyCode } from '../money/iso4217';
-import { CATEGORY_KINDS, FREQUENCIES, METER_UNITS, OPERATION_TYPES, PREMISES_TYPES, UTILITIES } from '../records';
+import {
+  CATEGORY_KINDS,
+  FREQUENCIES,
+  MAX_BILL_LINES,
+  METER_UNITS,
+  OPERATION_TYPES,
+  PREMISES_TYPES,
+  UTILITIES,
+} from '../records';
 import { attempt } from '../refusal';
 import { checkName, checkNote } from '../text';
 import type { TextKey } from '../../locales/keys';
@@ -119,6 +127,7 @@ export const SHAPES = {
     date: day,
     value: decimal,
     billed: flag,
+    billedByLine: optional(z.boolean()),
     replaced: optional(z.boolean()),
     oldFinalValue: optional(decimal),
     newStartValue: optional(decimal),
@@ -130,7 +139,7 @@ export const SHAPES = {
     total: decimal,
     currencyCode: code,
     createdAt: stamp,
-    lines: orElse(z.array(billLine).max(100), []),
+    lines: orElse(z.array(billLine).max(MAX_BILL_LINES), []),
   }),
 };
 

@@ -29,6 +29,14 @@ export const selectMeters = createSelector(
     ),
 );
 
+export function metersOf(tables: UtilityTables, premisesId: string): Meter[] {
+  return selectMeters(tables).filter((meter) => meter.premisesId === premisesId);
+}
+
+export function billsOf(tables: UtilityTables, premisesId: string): Tables['bills'] {
+  return selectBills(tables).filter((bill) => bill.premisesId === premisesId);
+}
+
 export const selectPremises = createSelector(
   [(tables: UtilityTables) => tables.premises, selectMeters, selectBills],
   (premises, meters, bills): readonly Premises[] =>

@@ -36,8 +36,8 @@ const sortOrder = orElse(z.int(), 0);
 const day = z.string().refine(isDay, says('restore.badDay'));
 const stamp = z.iso
   .datetime({ offset: true, ...says('restore.badStamp') })
-  .refine((text) => isDay(text.slice(0, 10)), says('restore.badStamp'))
-  .transform((text) => (CANONICAL_STAMP.test(text) ? text : new Date(text).toISOString()));
+  .transform((text) => (CANONICAL_STAMP.test(text) ? text : new Date(text).toISOString()))
+  .refine((text) => isDay(text.slice(0, 10)), says('restore.badStamp'));
 const code = z.string().toUpperCase().refine(isCurrencyCode, says('restore.badCurrency'));
 const signed = z.string(says('restore.badDecimal')).regex(/^-?\d{1,15}(\.\d{1,12})?$/, says('restore.badDecimal'));
 const decimal = signed.regex(/^\d/, says('problems.negative'));

@@ -5,10 +5,10 @@ import { MAX_NAME_LENGTH } from '../limits';
 import { isCurrencyCode, type CurrencyCode } from '../money/iso4217';
 import { compareText } from '../ordering';
 import type { Account } from '../records';
-import { fold } from '../text';
+import { nameKey } from './columns';
 
 export function accountKey(name: string, code: CurrencyCode): string {
-  return code + fold(name);
+  return code + nameKey(name);
 }
 
 /** The accounts under their names in a file. Namesakes in one currency, which a sync can bring, are numbered. */

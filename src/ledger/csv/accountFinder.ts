@@ -11,10 +11,10 @@ import { nextSortOrder } from '../ordering';
 import { mapInSlices, stageOf, type Pace } from '../pace';
 import { indexById, type Account } from '../records';
 import { refuse } from '../refusal';
-import { checkName, fold } from '../text';
+import { checkName } from '../text';
 import { accountKey, accountsAsNamed, splitCurrency } from './accountCells';
 import { isSameNumber } from './amounts';
-import { excerpt, readCell, type FileRow } from './columns';
+import { excerpt, nameKey, readCell, type FileRow } from './columns';
 import { answerTo, type Answers } from './questions';
 import type { CsvFile } from './read';
 
@@ -50,9 +50,9 @@ export async function accountFinder(
 
   // The currencies that each name is known in, from the ledger and from anywhere in the file.
   const known = new Map<string, readonly CurrencyCode[]>();
-  const codesOf = (name: string): readonly CurrencyCode[] => known.get(fold(name)) ?? [];
+  const codesOf = (name: string): readonly CurrencyCode[] => known.get(nameKey(name)) ?? [];
   const learn = ({ name, code }: Named): void => {
-    if (code && !codesOf(name).includes(code)) known.set(fold(name), [...codesOf(name), code]);
+    if (code && !codesOf(name).includes(code)) known.set(nameKey(name), [...codesOf(name), code]);
   };
   const oneOf = (among: readonly CurrencyCode[], subject: string): CurrencyCode =>
     (among.length === 1 && among[0]) || answerTo({ about: 'currency', subject, among }, answers);
@@ -105,11 +105,12 @@ export async function accountFinder(
     const { name, code } = namedTarget(row);
     if (code) return accountFor(name, code);
     const codes = codesOf(name);
-    const sameCurrency = keepsCurrency(row) && fold(name) !== fold(source.name);
+    const sameCurrency = keepsCurrency(row) && nameKey(name) !== nameKey(source.name);
     const fitting = codes.filter((each) => (each === source.currencyCode) === sameCurrency);
     return accountFor(name, oneOf(fitting.length > 0 ? fitting : codes, name));
   };
 
+  for (const { name, currencyCode } of present) learn({ name, code: currencyCode });
   await mapInSlices(rows, stageOf(pace, 0, 0.8), (row) => {
     learn(namedSource(row));
     if (row.targetAccount) learn(namedTarget(row));

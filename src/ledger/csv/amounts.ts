@@ -3,8 +3,8 @@ import { currencyInfo, type CurrencyCode } from '../money/iso4217';
 import type { AmountText } from '../money/money';
 import { aboveZero, latinDigits, parseAmount, parseDecimal, type DecimalMark } from '../money/parse';
 import { mapInSlices, type Pace } from '../pace';
-import { attempt } from '../refusal';
-import { readCell, type FileRow } from './columns';
+import { attempt, refuse } from '../refusal';
+import { excerpt, readCell, type FileRow } from './columns';
 import { answerTo, type Answers } from './questions';
 import type { CsvFile } from './read';
 
@@ -65,6 +65,8 @@ export async function amountReader({ rows, delimiter }: CsvFile, answers: Answer
   };
   return (row, column, code) =>
     readCell(row, column, (cell) => {
+      // A spreadsheet saves `1.23457E+11` as it shows it, without the remaining digits.
+      if (/\de[-+]?\d/i.test(cell)) refuse('csv.exponent', { cell: excerpt(cell) });
       const amount = parseAmount(withLeadingSign(cell), code, settled ?? markFor(row.number, cell, code));
       return aboveZero(amount.replace('-', ''));
     });

@@ -7,9 +7,8 @@ import { MAX_IMPORTED_NAMES } from '../limits';
 import { nextSortOrder } from '../ordering';
 import type { Category, CategoryKind } from '../records';
 import { refuse } from '../refusal';
-import { fold } from '../text';
 import { pathOf, readCategoryCell, writeCategoryCell } from './categoryCells';
-import { readCell, type FileRow } from './columns';
+import { nameKey, readCell, type FileRow } from './columns';
 
 type FiledType = CategoryKind | 'refund';
 
@@ -29,7 +28,7 @@ export interface CategoryFinder {
   readonly made: readonly Category[];
 }
 
-const keyOf = (kind: CategoryKind, path: readonly string[]): string => JSON.stringify([kind, ...path.map(fold)]);
+const keyOf = (kind: CategoryKind, path: readonly string[]): string => JSON.stringify([kind, ...path.map(nameKey)]);
 
 export function categoryFinder(ledger: Ledger, device: Device, impliesRefunds: boolean): CategoryFinder {
   const tree = selectCategoryTree(ledger);

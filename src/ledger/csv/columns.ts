@@ -66,6 +66,16 @@ export function readCell<T>(row: FileRow, column: Column, read: (cell: string) =
   );
 }
 
+/** Names match whatever their letter case and accents, and a no-break space is a space. */
+export function nameKey(name: string): string {
+  return fold(name).replace(/\u00a0/g, ' ');
+}
+
+/** Full-width letters, digits and signs, as East Asian keyboards type them, in their ASCII forms. */
+export function narrow(cell: string): string {
+  return cell.replace(/[\uff01-\uff5e]+/g, (wide) => wide.normalize('NFKC'));
+}
+
 /** As much of a cell as a message can quote. */
 export function excerpt(cell: string): string {
   return cell.length > 40 ? `${cell.slice(0, 40)}…` : cell;

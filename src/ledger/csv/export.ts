@@ -1,16 +1,16 @@
 // Writes operations as CSV, oldest first.
+import { weakMapMemoize } from 'reselect';
 import { selectCategoryTree } from '../categoryTree';
 import type { OperationFilter } from '../filter/filter';
 import { matchingOperations } from '../filter/matching';
 import { requireWhole, type Ledger } from '../ledger';
 import type { Pace } from '../pace';
 import { indexById, type Account, type Operation } from '../records';
-import { fold } from '../text';
 import { accountsAsNamed, splitCurrency, withCurrency } from './accountCells';
 import { isSameNumber } from './amounts';
 import { categoryCellWriter } from './categoryCells';
-import { HEADINGS } from './columns';
-import { csvLines, csvText, type CsvRow } from './write';
+import { HEADINGS, nameKey } from './columns';
+import { csvCell, csvText, LINE_END } from './write';
 
 const SLICE = 1000;
 
@@ -18,10 +18,10 @@ export async function operationsCsv(ledger: Ledger, filter: OperationFilter, pac
   requireWhole(ledger);
   const accounts = accountsAsNamed(ledger);
   const accountsById = indexById(accounts);
-  const names = accounts.map(({ name }) => fold(name));
+  const names = accounts.map(({ name }) => nameKey(name));
   const unclear = new Set(
     accounts.filter(
-      ({ name }) => splitCurrency(name).code || names.indexOf(fold(name)) !== names.lastIndexOf(fold(name)),
+      ({ name }) => splitCurrency(name).code || names.indexOf(nameKey(name)) !== names.lastIndexOf(nameKey(name)),
     ),
   );
   const categoryCell = categoryCellWriter(selectCategoryTree(ledger));
@@ -33,28 +33,25 @@ export async function operationsCsv(ledger: Ledger, filter: OperationFilter, pac
     const atPar = target.currencyCode !== source.currencyCode && isSameNumber(amount, targetAmount);
     return atPar || unclear.has(target) ? withCurrency(target) : target.name;
   };
-  const rowOf = (operation: Operation): CsvRow => {
+  // Only users' text can need quotes, and names repeat. Passing every cell through Papa takes three times as long.
+  const nameCell = weakMapMemoize(csvCell);
+  const lineOf = (operation: Operation): string => {
     const { date, type, amount, accountId, targetAmount = '', note } = operation;
-    const account = accountsById.get(accountId) as Account;
-    const target = targetCell(operation, account);
-    return [
-      date,
-      type,
-      amount,
-      account.currencyCode,
-      account.name,
-      categoryCell(operation),
-      target,
-      targetAmount,
-      note,
-    ];
+    const source = accountsById.get(accountId) as Account;
+    const named = `${nameCell(source.name)},${nameCell(categoryCell(operation))},${nameCell(targetCell(operation, source))}`;
+    return `${date},${type},${amount},${source.currencyCode},${named},${targetAmount},${csvCell(note)}${LINE_END}`;
   };
 
   const operations = matchingOperations(ledger, filter).reverse();
   const parts = [csvText([Object.values(HEADINGS)])];
   for (let start = 0; start < operations.length; start += SLICE) {
     await pace(start / operations.length);
-    parts.push(csvLines(operations.slice(start, start + SLICE).map(rowOf)));
+    parts.push(
+      operations
+        .slice(start, start + SLICE)
+        .map(lineOf)
+        .join(''),
+    );
   }
   return parts.join('');
 }

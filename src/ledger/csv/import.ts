@@ -3,6 +3,7 @@ import { requireRestorable } from '../backup/size';
 import { eachLeg } from '../balances';
 import type { Command, Device } from '../command';
 import { currencyRecords } from '../currencies';
+import type { Day } from '../days';
 import type { Period } from '../filter/filter';
 import { requireWhole, tablesOf, type Ledger } from '../ledger';
 import { MAX_OPERATIONS } from '../limits';
@@ -12,14 +13,14 @@ import type { Operation, Tables } from '../records';
 import { refuse } from '../refusal';
 import { checkNote } from '../text';
 import { accountFinder, type AccountFinder } from './accountFinder';
-import { amountReader } from './amounts';
+import { amountReader, type AmountReader } from './amounts';
 import { categoryFinder, type CategoryFinder } from './categoryFinder';
-import { readCell, refuseAt } from './columns';
+import { readCell, refuseAt, type FileRow } from './columns';
 import { dayReader } from './dates';
 import type { Answers } from './questions';
 import type { CsvFile } from './read';
 import { standingsOf, type Candidate } from './repeats';
-import { typeReader } from './types';
+import { typeReader, type RowType } from './types';
 
 export interface ImportChoices {
   readonly answers: Answers;
@@ -48,37 +49,36 @@ export interface ImportPlan {
 /** The ledger has changed since the plan was made, so it must be made and shown again. */
 export class StalePlan extends Error {}
 
-async function readCandidates(
-  file: CsvFile,
-  { accounts, categories, answers }: { accounts: AccountFinder; categories: CategoryFinder; answers: Answers },
-  pace: Pace,
-): Promise<Candidate[]> {
-  const dayOf = await dayReader(file.rows, answers, stageOf(pace, 0, 0.1));
-  const typeOf = await typeReader(file.rows, answers, stageOf(pace, 0.1, 0.2));
-  const amountOf = await amountReader(file, answers, stageOf(pace, 0.2, 0.3));
-  return mapInSlices(file.rows, stageOf(pace, 0.3, 1), (row): Candidate => {
-    const type = typeOf(row);
-    const account = accounts.sourceOf(row);
-    const accountId = account.id;
-    const amount = amountOf(row, 'amount', account.currencyCode);
-    const note = readCell(row, 'note', checkNote);
-    const date = dayOf(row);
-    if (type !== 'transfer') {
-      if (row.targetAccount) refuseAt(row.number, 'targetAccount', 'csv.onlyTransfers');
-      if (/[^0.,-]/.test(row.targetAmount)) refuseAt(row.number, 'targetAmount', 'csv.onlyTransfers');
-      const filing = categories.filingOf(row, type);
-      return { date, type: type === 'refund' ? 'income' : type, amount, accountId, note, filing };
-    }
+interface Readers {
+  readonly dayOf: (row: FileRow) => Day;
+  readonly typeOf: (row: FileRow) => RowType;
+  readonly amountOf: AmountReader;
+  readonly accounts: AccountFinder;
+  readonly categories: CategoryFinder;
+}
 
-    const target = accounts.targetOf(row, account);
-    if (target === account) refuseAt(row.number, 'targetAccount', 'problems.sameAccount');
-    const code = target.currencyCode;
-    const oneCurrency = code === account.currencyCode;
-    if (!oneCurrency && !row.targetAmount) refuseAt(row.number, 'targetAmount', 'problems.amountEmpty', { code });
-    const targetAmount = row.targetAmount ? amountOf(row, 'targetAmount', code) : amount;
-    if (oneCurrency && targetAmount !== amount) refuseAt(row.number, 'targetAmount', 'restore.unequalTransfer');
-    return { date, type, amount, accountId, note, filing: { cell: '' }, targetAccountId: target.id, targetAmount };
-  });
+function readRow(row: FileRow, { dayOf, typeOf, amountOf, accounts, categories }: Readers): Candidate {
+  const type = typeOf(row);
+  const account = accounts.sourceOf(row);
+  const accountId = account.id;
+  const amount = amountOf(row, 'amount', account.currencyCode);
+  const note = readCell(row, 'note', checkNote);
+  const date = dayOf(row);
+  if (type !== 'transfer') {
+    if (row.targetAccount) refuseAt(row.number, 'targetAccount', 'csv.onlyTransfers');
+    if (/[^0.,-]/.test(row.targetAmount)) refuseAt(row.number, 'targetAmount', 'csv.onlyTransfers');
+    const filing = categories.filingOf(row, type);
+    return { date, type: type === 'refund' ? 'income' : type, amount, accountId, note, filing };
+  }
+
+  const target = accounts.targetOf(row, account);
+  if (target === account) refuseAt(row.number, 'targetAccount', 'problems.sameAccount');
+  const code = target.currencyCode;
+  const oneCurrency = code === account.currencyCode;
+  if (!oneCurrency && !row.targetAmount) refuseAt(row.number, 'targetAmount', 'problems.amountEmpty', { code });
+  const targetAmount = row.targetAmount ? amountOf(row, 'targetAmount', code) : amount;
+  if (oneCurrency && targetAmount !== amount) refuseAt(row.number, 'targetAmount', 'restore.unequalTransfer');
+  return { date, type, amount, accountId, note, filing: { cell: '' }, targetAccountId: target.id, targetAmount };
 }
 
 /** It throws `Unanswered` where the file can be read in two ways. */
@@ -89,9 +89,14 @@ export async function planImport(
 ): Promise<ImportPlan> {
   requireWhole(ledger);
   const { answers, addLookalikes, impliesRefunds } = choices;
-  const accounts = await accountFinder(file, { ledger, device, answers }, stageOf(pace, 0, 0.1));
-  const categories = categoryFinder(ledger, device, impliesRefunds);
-  const candidates = await readCandidates(file, { accounts, categories, answers }, stageOf(pace, 0.1, 0.5));
+  const readers: Readers = {
+    dayOf: await dayReader(file.rows, answers, stageOf(pace, 0, 0.05)),
+    typeOf: await typeReader(file.rows, answers, stageOf(pace, 0.05, 0.1)),
+    amountOf: await amountReader(file, answers, stageOf(pace, 0.1, 0.15)),
+    accounts: await accountFinder(file, { ledger, device, answers }, stageOf(pace, 0.15, 0.25)),
+    categories: categoryFinder(ledger, device, impliesRefunds),
+  };
+  const candidates = await mapInSlices(file.rows, stageOf(pace, 0.25, 0.5), (row) => readRow(row, readers));
   // Oldest first, so that each day keeps the file's order whichever way the file runs.
   if ((candidates[0]?.date ?? '') > (candidates[candidates.length - 1]?.date ?? '')) candidates.reverse();
 
@@ -128,7 +133,7 @@ export async function planImport(
   return {
     basis: ledger,
     choices,
-    change: { operations, accounts: accounts.made, categories: categories.made },
+    change: { operations, accounts: readers.accounts.made, categories: readers.categories.made },
     effects,
     period: { from: days[0], to: days[days.length - 1] },
     ignoredColumns: file.ignored,

@@ -3,7 +3,7 @@ import { BYTE_ORDER_MARK, parse } from 'papaparse';
 import { MAX_CSV_ROW_KILOBYTES, MAX_OPERATIONS } from '../limits';
 import type { Pace } from '../pace';
 import { refuse } from '../refusal';
-import { COLUMNS, excerpt, positionsOf, refuseAt, type Column, type FileRow } from './columns';
+import { COLUMNS, excerpt, narrow, positionsOf, refuseAt, type Column, type FileRow } from './columns';
 import { unguarded } from './formulaGuard';
 
 export interface CsvFile {
@@ -117,14 +117,14 @@ export async function readCsv(text: string, pace: Pace): Promise<CsvFile> {
     const cell = (column: Column): string => unguarded(cells[positions.get(column) ?? cells.length] ?? '');
     rows.push({
       number,
-      date: cell('date'),
-      type: cell('type'),
-      amount: cell('amount'),
-      currency: cell('currency'),
+      date: narrow(cell('date')),
+      type: narrow(cell('type')),
+      amount: narrow(cell('amount')),
+      currency: narrow(cell('currency')),
       account: cell('account'),
       category: cell('category'),
       targetAccount: cell('targetAccount'),
-      targetAmount: cell('targetAmount'),
+      targetAmount: narrow(cell('targetAmount')),
       note: cell('note'),
     });
   });

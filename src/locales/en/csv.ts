@@ -76,6 +76,7 @@ export const csv = {
   emptyCell: 'The cell is empty. Fill it in, or remove the row.',
   badDate: '“%{cell}” is not a day between 1900 and 2199. Write it like 2027-01-25, or remove the row.',
   mixedDates: '“%{cell}” has day and month in another order than row %{other}.',
+  exponent: '“%{cell}” is in scientific notation and may have lost digits. Format the column as plain numbers.',
   badType: '“%{cell}” is not a type. Use income, expense, transfer or refund.',
   negativeIncome: 'An income cannot be negative. Remove the minus, or make it an expense.',
   transferSigns: 'Transfers have both signs. Give each transfer one row, from its account to its target account.',

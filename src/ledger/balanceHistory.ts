@@ -16,7 +16,7 @@ export interface DayBalances {
 
 const DAY_MS = 86_400_000;
 
-const netsOfPage = perPage(({ live }): Nets => {
+export const netsOfPage = perPage(({ live }): Nets => {
   const nets = new Map<string, Minor>();
   for (const operation of live) eachLeg(operation, (id, minor) => addTo(nets, id, minor));
   return nets;
@@ -95,4 +95,9 @@ export function spreadDays(from: Day, to: Day, most: number): Day[] {
 /** The date of the oldest operation that has loaded. */
 export function oldestDay({ pages }: OperationLog): Day | undefined {
   return pages.findLast(({ live }) => live.length > 0)?.live.at(-1)?.date;
+}
+
+/** The date of the newest operation, which may lie ahead. */
+export function newestDay({ pages }: OperationLog): Day | undefined {
+  return pages.find(({ live }) => live.length > 0)?.live[0]?.date;
 }

@@ -4,7 +4,7 @@ import { selectReferenceCode } from './currencies';
 import type { Day } from './days';
 import { dividedBy, fractionOf, reciprocal, times, type Fraction } from './money/fraction';
 import { currencyInfo, type CurrencyCode } from './money/iso4217';
-import { addTo, majorUnits, ZERO, type Minor, type Money } from './money/money';
+import { majorUnits, type Minor, type Money } from './money/money';
 import { roundedSum } from './money/roundedSum';
 import { compareText } from './ordering';
 import { alive, type Rate, type Tables } from './records';
@@ -74,15 +74,16 @@ export function unitWorth(book: RateBook, code: CurrencyCode, day?: Day): Fracti
   return rate && worthOf(rate);
 }
 
-/** Whole numbers add far quicker than fractions, so amounts that share a currency and a day are added first. */
-function sumsOf(amounts: readonly DatedMoney[]): Map<CurrencyCode, Map<Day | undefined, Minor>> {
-  const sums = new Map<CurrencyCode, Map<Day | undefined, Minor>>();
-  for (const { minor, code, day } of amounts) {
-    const byDay = sums.get(code);
-    if (byDay) addTo(byDay, day, minor);
-    else sums.set(code, new Map([[day, minor]]));
-  }
-  return sums;
+/** One sum for each currency and day. Whole numbers add far quicker than the fractions that they convert to. */
+export function pooled(amounts: readonly DatedMoney[]): DatedMoney[] {
+  const pools = new Map<string, DatedMoney & { minor: Minor }>();
+  amounts.forEach(({ minor, code, day }) => {
+    const key = day ? code + day : code;
+    const pool = pools.get(key);
+    if (pool) pool.minor = pool.minor.plus(minor);
+    else pools.set(key, { minor, code, day });
+  });
+  return [...pools.values()];
 }
 
 /** The exact sum of amount × rate, rounded once. */
@@ -93,15 +94,13 @@ export function convert(
 ): Converted {
   const terms: Fraction[] = [];
   const missing = new Set<CurrencyCode>();
-  for (const [code, byDay] of sumsOf(amounts)) {
-    const { bottom } = majorUnits({ minor: ZERO, code });
-    byDay.forEach((top, day) => {
-      if (top.isZero()) return;
-      const source = code === to ? ONE : unitWorth(book, code, day);
-      const target = code === to ? ONE : unitWorth(book, to, day);
-      if (source && target) terms.push(times({ top, bottom }, target === ONE ? source : dividedBy(source, target)));
-      else missing.add(source ? to : code);
-    });
+  for (const amount of pooled(amounts)) {
+    const { minor, code, day } = amount;
+    if (minor.isZero()) continue;
+    const source = code === to ? ONE : unitWorth(book, code, day);
+    const target = code === to ? ONE : unitWorth(book, to, day);
+    if (source && target) terms.push(times(majorUnits(amount), target === ONE ? source : dividedBy(source, target)));
+    else missing.add(source ? to : code);
   }
   return { total: { minor: roundedSum(terms, currencyInfo(to).decimals), code: to }, missing: [...missing].sort() };
 }

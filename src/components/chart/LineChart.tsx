@@ -1,14 +1,15 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { showNumber } from '../../services/locale';
 import { SPACE } from '../../styles/tokens';
 import { Words } from '../Words';
 import { DrawingGuard } from './DrawingGuard';
 import { scaleOf } from './geometry';
+import { markAt } from './marks';
 import { PlotArea } from './PlotArea';
 import { describeChart, type ChartData } from './series';
 import { SeriesName } from './SeriesName';
 import { StepAxis } from './StepAxis';
+import { tickTexts } from './tickTexts';
 
 interface Props {
   /** Memoise it: a new object draws the chart anew. */
@@ -22,7 +23,7 @@ interface Props {
 
 /** One or several series over time. Its texts are ordinary text, since Skia draws a missing glyph as a box. */
 export function LineChart({ data, height, axes = false, testID = 'chart' }: Props): ReactNode {
-  const scale = useMemo(() => scaleOf(data.series, axes), [data, axes]);
+  const scale = useMemo(() => scaleOf(data.series, axes, data.fromZero), [data, axes]);
   const description = useMemo(() => describeChart(data), [data]);
   const inWords = (
     <Words variant="label" tone="muted" testID={`${testID}-in-words`} style={styles.inWords}>
@@ -34,10 +35,10 @@ export function LineChart({ data, height, axes = false, testID = 'chart' }: Prop
       <View style={styles.chart}>
         {axes && (
           <View aria-hidden style={[styles.valueAxis, { height }]}>
-            {scale.ticks.map((tick) => (
+            {tickTexts(scale.ticks).map((tick) => (
               <View key={tick} style={styles.band}>
                 <Words variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-                  {showNumber(tick)}
+                  {tick}
                 </Words>
               </View>
             ))}
@@ -50,8 +51,8 @@ export function LineChart({ data, height, axes = false, testID = 'chart' }: Prop
       </View>
       {data.series.length > 1 && (
         <View testID={`${testID}-legend`} style={styles.legend}>
-          {data.series.map((series) => (
-            <SeriesName key={series.id} series={series} />
+          {data.series.map((series, place) => (
+            <SeriesName key={series.id} series={series} mark={markAt(place)} />
           ))}
         </View>
       )}

@@ -36,9 +36,9 @@ export function ScrubMarker({ plot, at, step: { label, figures }, testID }: Prop
         {/* Keeps the tooltip on the roomier side of the guide, and gives way to a long amount. */}
         <View style={[styles.spacer, { width: Math.min(left, plot.width - left) + SPACE.m }]} />
         <View testID={testID} style={[styles.tooltip, several && styles.neutral]}>
-          {figures.map(({ series, text }) => (
+          {figures.map(({ series, mark, text }) => (
             <View key={series.id} style={styles.figure}>
-              {several && <SeriesName series={series} />}
+              {several && <SeriesName series={series} mark={mark} />}
               <Words variant={several ? 'figureSmall' : 'figure'} tone={tone} style={several && styles.atEnd}>
                 {text}
               </Words>

@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/Palette';
 import { readableShade } from '../../styles/colors';
-import { RADIUS, SPACE } from '../../styles/tokens';
+import { SPACE } from '../../styles/tokens';
+import { Icon } from '../Icon';
 import { Words } from '../Words';
+import type { Mark } from './marks';
 import type { Series } from './series';
 
-/** A series' name beside a dot of its colour. */
-export function SeriesName({ series: { name, color } }: { series: Series }): ReactNode {
+/** A series' name beside its mark. */
+export function SeriesName({ series: { name, color }, mark }: { series: Series; mark: Mark }): ReactNode {
   return (
     <View style={styles.line}>
-      <View style={[styles.dot, { backgroundColor: readableShade(useColors(), color) }]} />
+      <Icon name={mark.icon} size={12} color={readableShade(useColors(), color)} />
       <Words variant="caption" style={styles.name}>
         {name}
       </Words>
@@ -20,6 +22,5 @@ export function SeriesName({ series: { name, color } }: { series: Series }): Rea
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, flexShrink: 1 },
-  dot: { width: 10, height: 10, borderRadius: RADIUS.round },
   name: { flexShrink: 1 },
 });

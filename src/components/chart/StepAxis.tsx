@@ -2,22 +2,37 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../styles/tokens';
 import { Words } from '../Words';
+import { nearestStep, sharesOf } from './geometry';
 import type { ChartData } from './series';
 
-/** The first and last dates, and the middle one where a step stands exactly there. */
-export function StepAxis({ data: { steps, showStep } }: { data: ChartData }): ReactNode {
-  const last = steps.length - 1;
+/** Further from the centre than this, a third date would crowd one of the ends. */
+const NEAR_CENTRE = 0.05;
+const THIRD = 1 / 3;
+
+/** The first and last dates, and a third beneath the step nearest the centre. */
+export function StepAxis({ data }: { data: ChartData }): ReactNode {
+  const { steps, showStep } = data;
+  const shares = sharesOf(data);
+  const middle = nearestStep(shares, 0.5);
+  const offset = (shares[middle] ?? 0) - 0.5;
+  const shift = Math.abs(offset) <= NEAR_CENTRE ? offset : undefined;
   const marks = [
-    ['left', last > 0 && steps[0]],
-    ['center', steps[last / 2]],
-    ['right', last > 0 && steps[last]],
+    ['left', steps.length > 1 && steps[0], THIRD + (shift ?? 0)],
+    ['center', shift !== undefined && steps[middle], THIRD],
+    ['right', steps.length > 1 && steps.at(-1), THIRD - (shift ?? 0)],
   ] as const;
   return (
     <View aria-hidden style={styles.axis}>
       {marks.map(
-        ([textAlign, step]) =>
+        ([textAlign, step, flex]) =>
           !!step && (
-            <Words key={textAlign} variant="caption" tone="muted" style={[styles.mark, { textAlign }]}>
+            <Words
+              key={textAlign}
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={1.4}
+              style={{ textAlign, flex }}
+            >
               {showStep(step)}
             </Words>
           ),
@@ -26,7 +41,4 @@ export function StepAxis({ data: { steps, showStep } }: { data: ChartData }): Re
   );
 }
 
-const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', gap: SPACE.s, paddingHorizontal: SPACE.m },
-  mark: { flex: 1 },
-});
+const styles = StyleSheet.create({ axis: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.s } });

@@ -1,6 +1,7 @@
 // Where a chart's values fall on the screen. These floats place lines and never become an amount.
 import { area, curveMonotoneX, line } from 'd3-shape';
 import type { DecimalText } from '../../ledger/money/fraction';
+import { markAt, type Mark } from './marks';
 import type { ChartData, Series } from './series';
 
 export interface Scale {
@@ -22,6 +23,7 @@ interface Point {
 
 interface Curve {
   readonly series: Series;
+  readonly mark: Mark;
   readonly points: readonly (Point | undefined)[];
   /** SVG paths: the line, and the area between it and the zero line or, without one, the bottom edge. */
   readonly stroke: string;
@@ -44,8 +46,9 @@ const RULES = 5;
 const FLAT_BELOW = 1e-13;
 
 /** With `rounded`, the scale widens to round ticks for an axis. */
-export function scaleOf(series: readonly Series[], rounded: boolean): Scale {
+export function scaleOf(series: readonly Series[], rounded: boolean, fromZero = false): Scale {
   const numbers = series.flatMap(({ values }) => values.flatMap((value) => (value === undefined ? [] : Number(value))));
+  if (fromZero) numbers.push(0, numbers.some(Boolean) ? 0 : 1);
   let low = numbers.reduce((least, each) => Math.min(least, each), numbers[0] ?? 0);
   let high = numbers.reduce((most, each) => Math.max(most, each), low);
   if (high - low <= Math.abs(high) * FLAT_BELOW) {
@@ -63,14 +66,26 @@ export function scaleOf(series: readonly Series[], rounded: boolean): Scale {
   return { low: bottom * gap, high: top * gap, ticks };
 }
 
-export function plotOf({ steps, series }: ChartData, { low, high, ticks }: Scale, { width, height }: Size): Plot {
+/** How far across the plot each step stands, from 0 to 1. */
+export function sharesOf({ steps, spacedByDate }: ChartData): number[] {
+  const places = steps.map((step, at) => (spacedByDate ? Date.parse(step) : at));
+  const [first = 0, last = 0] = [places[0], places.at(-1)];
+  return places.map((place) => (last > first ? (place - first) / (last - first) : 0.5));
+}
+
+export function nearestStep(shares: readonly number[], share: number): number {
+  const distances = shares.map((each) => Math.abs(each - share));
+  return distances.indexOf(Math.min(...distances));
+}
+
+export function plotOf(data: ChartData, { low, high, ticks }: Scale, { width, height }: Size): Plot {
   // Each rule runs through the middle of an equal band, where the axis centres its label.
   const ruleCount = ticks.length || RULES;
   const band = height / ruleCount;
   const yOf = (value: number): number => band / 2 + ((high - value) / (high - low)) * (height - band);
-  const last = steps.length - 1;
-  const stride = (width - 2 * SIDE_INSET) / Math.max(1, last);
-  const xOf = (at: number): number => (last > 0 ? SIDE_INSET + at * stride : width / 2);
+  const shares = sharesOf(data);
+  const span = Math.max(1, width - 2 * SIDE_INSET);
+  const xOf = (at: number): number => SIDE_INSET + (shares[at] ?? 0) * span;
   const zeroY = low < 0 && high > 0 ? yOf(0) : undefined;
 
   const x = (point?: Point): number => point?.x ?? 0;
@@ -79,11 +94,11 @@ export function plotOf({ steps, series }: ChartData, { low, high, ticks }: Scale
   const fill = area(x, zeroY ?? height, y)
     .defined(Boolean)
     .curve(curveMonotoneX);
-  const curves = series.map((each): Curve => {
+  const curves = data.series.map((each, place): Curve => {
     const points = each.values.map((value, at) =>
       value === undefined ? value : { x: xOf(at), y: yOf(Number(value)) },
     );
-    return { series: each, points, stroke: stroke(points) ?? '', fill: fill(points) ?? '' };
+    return { series: each, mark: markAt(place), points, stroke: stroke(points) ?? '', fill: fill(points) ?? '' };
   });
   return {
     width,
@@ -92,6 +107,6 @@ export function plotOf({ steps, series }: ChartData, { low, high, ticks }: Scale
     ruleYs: Array.from({ length: ruleCount }, (_, at) => band * (at + 0.5)),
     zeroY,
     xOf,
-    stepAt: (position) => Math.max(0, Math.min(last, Math.round((position - SIDE_INSET) / stride))),
+    stepAt: (position) => nearestStep(shares, (position - SIDE_INSET) / span),
   };
 }

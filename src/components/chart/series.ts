@@ -1,6 +1,7 @@
 // What a chart shows, and the same in words.
 import { compareFractions, fractionOf, type DecimalText } from '../../ledger/money/fraction';
 import { t } from '../../services/texts';
+import { markAt, type Mark } from './marks';
 
 export interface Series {
   readonly id: string;
@@ -13,23 +14,27 @@ export interface Series {
 }
 
 export interface ChartData {
-  /** Days or months, oldest first. They are drawn evenly spaced. */
+  /** Days or months, oldest first. */
   readonly steps: readonly string[];
+  /** For days that lie unevenly apart: each is drawn where it falls in time. Otherwise steps are evenly spaced. */
+  readonly spacedByDate?: boolean;
+  /** For quantities that are compared by size: the scale reaches zero. */
+  readonly fromZero?: boolean;
   readonly showStep: (step: string) => string;
   readonly series: readonly Series[];
 }
 
 export interface StepFigures {
   readonly label: string;
-  readonly figures: readonly { series: Series; text: string }[];
+  readonly figures: readonly { series: Series; mark: Mark; text: string }[];
 }
 
 export function figuresAt({ steps, showStep, series }: ChartData, at: number): StepFigures | undefined {
   const step = steps[at];
   if (step === undefined) return undefined;
-  const figures = series.flatMap((each) => {
+  const figures = series.flatMap((each, place) => {
     const value = each.values[at];
-    return value === undefined ? [] : { series: each, text: each.showValue(value) };
+    return value === undefined ? [] : { series: each, mark: markAt(place), text: each.showValue(value) };
   });
   return { label: showStep(step), figures };
 }

@@ -6,17 +6,17 @@ import type { Operation } from '../records';
 import { countsAs } from './countsAs';
 import { selectCriteria, type Criteria, type Criterion } from './criteria';
 import { UNCATEGORISED, type OperationFilter, type Period } from './filter';
-import { compileSearch, foldNotes } from './search';
+import { compileSearch, foldedNotes, foldNotes } from './search';
 
 export interface Matcher {
   readonly matches: Criterion;
-  /** The page's live matches, newest first. The same page gives the same list, so results can be cached by it. */
+  /** The page's live matches, newest first. */
   readonly inPage: (page: OperationPage) => readonly Operation[];
+  /** The page with only its matches. Where all match it is the page itself, so what is cached for it still serves. */
+  readonly narrow: (page: OperationPage) => OperationPage;
 }
 
 const never: Criterion = () => false;
-
-const foldedNotes = perPage((page) => foldNotes(page.live));
 
 function byChosenCategories(ids: readonly string[], criteria: Criteria, tree: CategoryTree): Criterion {
   const chosen = new Set(ids.map((id) => tree.resolve(id)));
@@ -45,13 +45,17 @@ export const selectMatcher = createSelector(
     ]);
     const chosenInPeriod: Criterion = (operation) =>
       operation.date >= from && operation.date <= to && (!chosen || chosen(operation));
+    const narrow = perPage((page) => {
+      const test = page.oldest >= from && page.newest <= to ? chosen : chosenInPeriod;
+      const searched = found?.(page.live, foldedNotes(page)).map((at) => page.live[at] as Operation) ?? page.live;
+      const live = test ? searched.filter(test) : searched;
+      return live.length === page.live.length ? page : { ...page, live };
+    });
     return {
-      matches: (operation) => chosenInPeriod(operation) && (!found || found(foldNotes([operation]))(operation, 0)),
-      inPage: perPage((page) => {
-        const test = page.oldest >= from && page.newest <= to ? chosen : chosenInPeriod;
-        const searched = found ? page.live.filter(found(foldedNotes(page))) : page.live;
-        return test ? searched.filter(test) : searched;
-      }),
+      matches: (operation) =>
+        chosenInPeriod(operation) && (!found || found([operation], foldNotes([operation])).length > 0),
+      inPage: (page) => narrow(page).live,
+      narrow,
     };
   },
 );

@@ -35,3 +35,7 @@ export function withEnd({ from, to }: Period, end: keyof Period, day: Day): Peri
     ? { from: day, to: to && to < day ? day : to }
     : { from: from && from > day ? day : from, to: day };
 }
+
+export function isReversed({ from, to }: Period): boolean {
+  return Boolean(from && to && from > to);
+}

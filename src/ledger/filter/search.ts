@@ -1,4 +1,5 @@
 // Search: every word must be in the note, the category's or an account's name, or begin one of the amounts.
+import { perPage } from '../ledger';
 import { latinDigits } from '../money/parse';
 import type { Operation } from '../records';
 import { fold } from '../text';
@@ -11,8 +12,8 @@ export interface FoldedNotes {
   readonly starts: readonly number[];
 }
 
-/** Gives the test for one run of operations, which must be asked about them in their order. */
-type Search = (notes: FoldedNotes) => (operation: Operation, at: number) => boolean;
+/** Gives the positions of the matches in a run of operations, in order. */
+type Search = (operations: readonly Operation[], notes: FoldedNotes) => number[];
 
 // An amount is one word, also with spaces between its groups and before its symbol.
 const WORD = /[-+]?\d[\d.,]*(?:\s\d{3}(?:[.,]\d*)?)*(?:\s[$£¥\u20a0-\u20cf])?(?!\S)|\S+/g;
@@ -47,25 +48,44 @@ export function foldNotes(operations: readonly Operation[]): FoldedNotes {
   return { text: notes.join('\n'), starts };
 }
 
+export const foldedNotes = perPage((page) => foldNotes(page.live));
+
+/** Leaps from hit to hit, so the operations between are never looked at. */
+function notesWith(word: string, { text, starts }: FoldedNotes): number[] {
+  const positions: number[] = [];
+  let next = 1;
+  for (let hit = text.indexOf(word); hit >= 0; hit = text.indexOf(word, starts[next] ?? text.length)) {
+    while (next < starts.length && (starts[next] as number) <= hit) next += 1;
+    positions.push(next - 1);
+  }
+  return positions;
+}
+
+/** Tells whether ordered `positions` hold one. It only moves forward, so ask in order. */
+function among(positions: readonly number[]): (at: number) => boolean {
+  let next = 0;
+  return (at) => {
+    while (next < positions.length && (positions[next] as number) < at) next += 1;
+    return positions[next] === at;
+  };
+}
+
 function byWord(word: string, { byAccount, byCategory }: Criteria): Search {
   const named = ({ name }: { name: string }): boolean => fold(name).includes(word);
   const [category, account, amount] = [byCategory(named), byAccount(named), byAmount(word)];
-  return ({ text, starts }) => {
-    let hit = text.indexOf(word);
-    return (operation, at) => {
-      const start = starts[at] ?? 0;
-      if (hit >= 0 && hit < start) hit = text.indexOf(word, start);
-      const inNote = hit >= 0 && hit < (starts[at + 1] ?? text.length);
-      return inNote || category?.(operation) || account?.(operation) || amount?.(operation) || false;
-    };
+  if (!category && !account && !amount) return (_, notes) => notesWith(word, notes);
+  return (operations, notes) => {
+    const inNote = among(notesWith(word, notes));
+    const positions: number[] = [];
+    operations.forEach((operation, at) => {
+      if (inNote(at) || category?.(operation) || account?.(operation) || amount?.(operation)) positions.push(at);
+    });
+    return positions;
   };
 }
 
 function both(first: Search, second: Search): Search {
-  return (notes) => {
-    const [one, other] = [first(notes), second(notes)];
-    return (operation, at) => one(operation, at) && other(operation, at);
-  };
+  return (operations, notes) => first(operations, notes).filter(among(second(operations, notes)));
 }
 
 /** Undefined where nothing is typed. */

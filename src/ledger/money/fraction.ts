@@ -11,9 +11,15 @@ export interface Fraction {
   readonly bottom: BigInteger;
 }
 
+const powersOfTen: BigInteger[] = [];
+
+function tenTo(power: number): BigInteger {
+  return (powersOfTen[power] ??= bigInt(10).pow(power));
+}
+
 /** `units` ÷ 10^`places`. */
 export function scaled(units: BigInteger, places: number): Fraction {
-  return { top: units, bottom: bigInt(10).pow(places) };
+  return { top: units, bottom: tenTo(places) };
 }
 
 export function fractionOf(text: DecimalText): Fraction {
@@ -50,8 +56,10 @@ export function compareFractions(a: Fraction, b: Fraction): number {
 
 /** The value in units of 10^-`places`, rounded half away from zero. */
 export function roundTo({ top, bottom }: Fraction, places: number): BigInteger {
-  const size = top.abs().times(bigInt(10).pow(places)).times(2).plus(bottom).divide(bottom.times(2));
-  return top.isNegative() ? size.negate() : size;
+  const units = top.times(tenTo(places));
+  const twice = units.plus(units);
+  // Division cuts towards zero, so half a unit is first added away from it.
+  return (top.isNegative() ? twice.minus(bottom) : twice.plus(bottom)).divide(bottom.plus(bottom));
 }
 
 /** `units` ÷ 10^`places`, written with exactly that many places. */

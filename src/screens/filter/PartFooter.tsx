@@ -3,8 +3,15 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { t } from '../../services/texts';
 
+interface Props {
+  onClear: () => void;
+  close: () => void;
+  /** What the sheet shows cannot be applied yet. */
+  unfinished?: boolean;
+}
+
 /** Ends the sheet of one part of the filter. */
-export function PartFooter({ onClear, close }: { onClear: () => void; close: () => void }): ReactNode {
+export function PartFooter({ onClear, close, unfinished }: Props): ReactNode {
   const clear = (): void => {
     onClear();
     close();
@@ -18,7 +25,7 @@ export function PartFooter({ onClear, close }: { onClear: () => void; close: () 
         onPress={clear}
         testID="filter-clear-part"
       />
-      <Button label={t('common.done')} onPress={close} testID="filter-done" />
+      <Button label={t('common.done')} onPress={close} disabled={unfinished} testID="filter-done" />
     </ButtonRow>
   );
 }

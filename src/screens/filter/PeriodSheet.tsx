@@ -1,27 +1,36 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { DayField } from '../../components/form/DayField';
 import { Sheet } from '../../components/overlay/Sheet';
 import { changeFilter, useFilter } from '../../hooks/useFilter';
 import { useToday } from '../../hooks/useToday';
-import { PRESET_NAMES, presetOf, PRESETS, withEnd } from '../../ledger/filter/periods';
+import type { Day } from '../../ledger/days';
+import type { Period } from '../../ledger/filter/filter';
+import { isReversed, PRESET_NAMES, presetOf, PRESETS } from '../../ledger/filter/periods';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
 import { PartFooter } from './PartFooter';
 
 const ENDS = ['from', 'to'] as const;
 
-/** The filter's dates: a preset, or either end by itself. */
+/** The filter's dates: a preset, or either end by itself. Ends that cross wait here, unapplied, until one is put right. */
 export function PeriodSheet({ close }: { close: () => void }): ReactNode {
   const filter = useFilter();
   const today = useToday();
   const chosen = presetOf(filter, today);
+  const [reversed, setReversed] = useState<{ period: Period; end: keyof Period }>();
+  const shown = reversed?.period ?? filter;
+  const moveEnd = (end: keyof Period, day: Day): void => {
+    const period = { from: shown.from, to: shown.to, [end]: day };
+    setReversed(isReversed(period) ? { period, end } : undefined);
+    if (!isReversed(period)) changeFilter(period);
+  };
   return (
     <Sheet
       title={t('common.date')}
       onClose={close}
-      footer={<PartFooter onClear={() => changeFilter(PRESETS.always())} close={close} />}
+      footer={<PartFooter onClear={() => changeFilter(PRESETS.always())} close={close} unfinished={!!reversed} />}
     >
       <View role="radiogroup" aria-label={t('common.date')} style={styles.presets}>
         {PRESET_NAMES.map((name) => (
@@ -42,8 +51,9 @@ export function PeriodSheet({ close }: { close: () => void }): ReactNode {
         <DayField
           key={end}
           label={t(`operations.filter.${end}`)}
-          value={filter[end] ?? ''}
-          onChange={(day) => changeFilter(withEnd(filter, end, day))}
+          value={shown[end] ?? ''}
+          error={reversed?.end === end ? t(`reports.reversed.${end}`) : undefined}
+          onChange={(day) => moveEnd(end, day)}
           testID={`filter-${end}`}
         />
       ))}

@@ -1,0 +1,12 @@
+// Work done ahead, while pages load, so that the first search or report is as quick as the second.
+import { netsOfPage } from '../balanceHistory';
+import { foldedNotes } from '../filter/search';
+import { pageAdder } from '../filter/sums';
+import type { Ledger, OperationPage } from '../ledger';
+
+/** Fills the caches of one of the ledger's pages. For a page that is warm it costs only the look-ups. */
+export function warmPage(ledger: Ledger, page: OperationPage): void {
+  foldedNotes(page);
+  netsOfPage(page);
+  for (const grouping of ['nothing', 'month', 'category'] as const) pageAdder(grouping, ledger, 'current')(page);
+}

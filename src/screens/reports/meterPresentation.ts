@@ -1,0 +1,53 @@
+// One meter's consumption as a chart, a table and a file.
+import type { ChartData } from '../../components/chart/series';
+import type { CsvRow } from '../../ledger/csv/write';
+import type { DecimalText } from '../../ledger/money/fraction';
+import type { Meter } from '../../ledger/records';
+import type { MeterReport, Usage } from '../../ledger/reports/byMeter';
+import { UNIT_TEXT } from '../../ledger/utilities/consumption';
+import { showDay, showNumber } from '../../services/locale';
+import { t } from '../../services/texts';
+import { withUnit, type Table } from './presentation';
+
+export function quantityText(number: DecimalText, { unit }: Meter): string {
+  return t('reports.meters.quantity', { number: showNumber(number), unit: UNIT_TEXT[unit] });
+}
+
+export function spanText({ from, to }: Usage): string {
+  const inOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return t('operations.filter.between', { from: showDay(from, inOneYear ? 'short' : 'full'), to: showDay(to) });
+}
+
+function headingsOf({ unit }: Meter): string[] {
+  return [t('reports.meters.used'), t('reports.meters.perDay')].map((heading) => withUnit(heading, UNIT_TEXT[unit]));
+}
+
+export function meterChart({ meter, rows }: MeterReport, color: string): ChartData {
+  const values = rows.map(({ used }) => used);
+  return {
+    steps: rows.map(({ to }) => to),
+    showStep: showDay,
+    spacedByDate: true,
+    fromZero: true,
+    series: [{ id: meter.id, name: meter.name, color, values, showValue: (value) => quantityText(value, meter) }],
+  };
+}
+
+export function meterTable({ meter, rows }: MeterReport): Table {
+  return {
+    headings: { label: t('reports.meters.period'), figures: headingsOf(meter) },
+    length: rows.length,
+    rowAt: (at) => {
+      const row = rows[at] as Usage;
+      return { id: row.to, label: spanText(row), figures: [showNumber(row.used), showNumber(row.perDay)] };
+    },
+  };
+}
+
+export function meterCsv({ meter, premisesName, rows }: MeterReport): CsvRow[] {
+  const names = [t('reports.meters.premises'), t('reports.meters.meter')];
+  return [
+    [...names, t('operations.filter.from'), t('operations.filter.to'), ...headingsOf(meter)],
+    ...rows.map(({ from, to, used, perDay }) => [premisesName, meter.name, from, to, used, perDay]),
+  ];
+}

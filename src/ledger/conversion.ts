@@ -74,16 +74,23 @@ export function unitWorth(book: RateBook, code: CurrencyCode, day?: Day): Fracti
   return rate && worthOf(rate);
 }
 
-/** One sum for each currency and day. Whole numbers add far quicker than the fractions that they convert to. */
-export function pooled(amounts: readonly DatedMoney[]): DatedMoney[] {
-  const pools = new Map<string, DatedMoney & { minor: Minor }>();
-  amounts.forEach(({ minor, code, day }) => {
-    const key = day ? code + day : code;
-    const pool = pools.get(key);
-    if (pool) pool.minor = pool.minor.plus(minor);
-    else pools.set(key, { minor, code, day });
-  });
-  return [...pools.values()];
+/** The running sum of one currency and day. Whole numbers add far quicker than the fractions that they convert to. */
+export interface Pool extends DatedMoney {
+  minor: Minor;
+}
+
+/** Days come in order, so a day's pool is among the last few. Starting a second for it would only cost time. */
+const RECENT_POOLS = 16;
+
+export function addToPools(pools: Pool[], { minor, code }: Money, day: Day | undefined): void {
+  for (let at = day ? Math.max(0, pools.length - RECENT_POOLS) : 0; at < pools.length; at++) {
+    const pool = pools[at] as Pool;
+    if (pool.code === code && pool.day === day) {
+      pool.minor = pool.minor.plus(minor);
+      return;
+    }
+  }
+  pools.push({ minor, code, day });
 }
 
 /** The exact sum of amount × rate, rounded once. */
@@ -94,7 +101,9 @@ export function convert(
 ): Converted {
   const terms: Fraction[] = [];
   const missing = new Set<CurrencyCode>();
-  for (const amount of pooled(amounts)) {
+  const pools: Pool[] = [];
+  amounts.forEach((amount) => addToPools(pools, amount, amount.day));
+  for (const amount of pools) {
     const { minor, code, day } = amount;
     if (minor.isZero()) continue;
     const source = code === to ? ONE : unitWorth(book, code, day);

@@ -33,3 +33,12 @@ export const selectCriteria = createSelector(
     },
   }),
 );
+
+export function positionsWhere(
+  operations: readonly Operation[],
+  test: (operation: Operation, at: number) => unknown,
+): number[] {
+  const positions: number[] = [];
+  for (let at = 0; at < operations.length; at++) if (test(operations[at] as Operation, at)) positions.push(at);
+  return positions;
+}

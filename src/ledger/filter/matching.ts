@@ -4,7 +4,7 @@ import { selectCategoryTree, type CategoryTree } from '../categoryTree';
 import { perPage, type Ledger, type OperationPage } from '../ledger';
 import type { Operation } from '../records';
 import { countsAs } from './countsAs';
-import { selectCriteria, type Criteria, type Criterion } from './criteria';
+import { positionsWhere, selectCriteria, type Criteria, type Criterion } from './criteria';
 import { UNCATEGORISED, type OperationFilter, type Period } from './filter';
 import { compileSearch, foldedNotes, foldNotes } from './search';
 
@@ -12,8 +12,8 @@ export interface Matcher {
   readonly matches: Criterion;
   /** The page's live matches, newest first. */
   readonly inPage: (page: OperationPage) => readonly Operation[];
-  /** The page with only its matches. Where all match it is the page itself, so what is cached for it still serves. */
-  readonly narrow: (page: OperationPage) => OperationPage;
+  /** Where those stand in `page.live`; undefined if they are all of it. The same page gives the same list. */
+  readonly positionsIn: (page: OperationPage) => readonly number[] | undefined;
 }
 
 const never: Criterion = () => false;
@@ -45,17 +45,19 @@ export const selectMatcher = createSelector(
     ]);
     const chosenInPeriod: Criterion = (operation) =>
       operation.date >= from && operation.date <= to && (!chosen || chosen(operation));
-    const narrow = perPage((page) => {
-      const test = page.oldest >= from && page.newest <= to ? chosen : chosenInPeriod;
-      const searched = found?.(page.live, foldedNotes(page)).map((at) => page.live[at] as Operation) ?? page.live;
-      const live = test ? searched.filter(test) : searched;
-      return live.length === page.live.length ? page : { ...page, live };
+    const positionsIn = perPage((page) => {
+      const { live, oldest, newest } = page;
+      const test = oldest >= from && newest <= to ? chosen : chosenInPeriod;
+      const searched = found?.(live, foldedNotes(page));
+      const kept = test && (searched?.filter((at) => test(live[at] as Operation)) ?? positionsWhere(live, test));
+      const positions = kept ?? searched;
+      return positions?.length === live.length ? undefined : positions;
     });
     return {
       matches: (operation) =>
         chosenInPeriod(operation) && (!found || found([operation], foldNotes([operation])).length > 0),
-      inPage: (page) => narrow(page).live,
-      narrow,
+      inPage: perPage((page) => positionsIn(page)?.map((at) => page.live[at] as Operation) ?? page.live),
+      positionsIn,
     };
   },
 );

@@ -3,7 +3,7 @@ import { perPage } from '../ledger';
 import { latinDigits } from '../money/parse';
 import type { Operation } from '../records';
 import { fold } from '../text';
-import type { Criteria, Criterion } from './criteria';
+import { positionsWhere, type Criteria, type Criterion } from './criteria';
 
 /** The notes of a run of operations as one text, which is far quicker to search than each by itself. */
 export interface FoldedNotes {
@@ -76,11 +76,10 @@ function byWord(word: string, { byAccount, byCategory }: Criteria): Search {
   if (!category && !account && !amount) return (_, notes) => notesWith(word, notes);
   return (operations, notes) => {
     const inNote = among(notesWith(word, notes));
-    const positions: number[] = [];
-    operations.forEach((operation, at) => {
-      if (inNote(at) || category?.(operation) || account?.(operation) || amount?.(operation)) positions.push(at);
-    });
-    return positions;
+    return positionsWhere(
+      operations,
+      (each, at) => inNote(at) || category?.(each) || account?.(each) || amount?.(each),
+    );
   };
 }
 

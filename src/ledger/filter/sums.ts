@@ -2,7 +2,7 @@
 import { weakMapMemoize } from 'reselect';
 import { selectAccountsById } from '../accounts';
 import { selectCategoryTree, type CategoryTree } from '../categoryTree';
-import { pooled, rateFor, selectRateBook, type DatedMoney, type RateBook } from '../conversion';
+import { addToPools, rateFor, selectRateBook, type DatedMoney, type Pool, type RateBook } from '../conversion';
 import { monthOf } from '../days';
 import { isLoadedFrom, perPage, type Ledger, type OperationPage } from '../ledger';
 import type { Account, Operation } from '../records';
@@ -31,47 +31,79 @@ export const GROUP_OF = {
 
 type Grouping = keyof typeof GROUP_OF;
 type Groups = ReadonlyMap<string, Sums>;
+type Adder = (page: OperationPage, positions?: readonly number[]) => Groups;
 
-const NO_AMOUNTS: readonly DatedMoney[] = [];
+interface RunningSums {
+  count: number;
+  readonly income: Pool[];
+  readonly expense: Pool[];
+}
+
+function noSums(): RunningSums {
+  return { count: 0, income: [], expense: [] };
+}
+
+function sumsAt(groups: Map<string, RunningSums>, key: string): RunningSums {
+  let sums = groups.get(key);
+  if (!sums) groups.set(key, (sums = noSums()));
+  return sums;
+}
+
+function addSums(sums: RunningSums, { count, income, expense }: Sums): RunningSums {
+  sums.count += count;
+  income.forEach((amount) => addToPools(sums.income, amount, amount.day));
+  expense.forEach((amount) => addToPools(sums.expense, amount, amount.day));
+  return sums;
+}
 
 export function joinSums(parts: readonly Sums[]): Sums {
-  return {
-    count: parts.reduce((count, part) => count + part.count, 0),
-    income: pooled(NO_AMOUNTS.concat(...parts.map((part) => part.income))),
-    expense: pooled(NO_AMOUNTS.concat(...parts.map((part) => part.expense))),
-  };
+  return parts.reduce(addSums, noSums());
 }
+
+/** Reading an amount and looking up its account and category cost more than adding it, so each is done once. */
+const readerOf = weakMapMemoize((tree: CategoryTree, accounts: ReadonlyMap<string, Account>) =>
+  perPage(({ live }) =>
+    live.map((operation) => {
+      const counted = countsAs(operation, tree);
+      const account = accounts.get(operation.accountId);
+      return counted && account && { kind: counted.kind, minor: counted.minor, code: account.currencyCode };
+    }),
+  ),
+);
 
 /** With a `book`, an amount carries the date of its rate, so that all under one rate add up as whole numbers. */
 const adderOf = weakMapMemoize(
-  (tree: CategoryTree, accounts: ReadonlyMap<string, Account>, book: RateBook | undefined, grouping: Grouping) =>
-    perPage(({ live }): Groups => {
-      const groupOf = GROUP_OF[grouping];
-      const groups = new Map<string, { count: number; income: DatedMoney[]; expense: DatedMoney[] }>();
-      for (const operation of live) {
-        const key = groupOf(operation, tree);
-        let group = groups.get(key);
-        if (!group) groups.set(key, (group = { count: 0, income: [], expense: [] }));
-        group.count += 1;
-        const counted = countsAs(operation, tree);
-        const code = accounts.get(operation.accountId)?.currencyCode;
-        if (!counted || !code) continue;
-        group[counted.kind].push({
-          minor: counted.minor,
-          code,
-          day: book && rateFor(book, code, operation.date)?.date,
-        });
-      }
-      groups.forEach((group) => {
-        group.income = pooled(group.income);
-        group.expense = pooled(group.expense);
+  (
+    tree: CategoryTree,
+    accounts: ReadonlyMap<string, Account>,
+    book: RateBook | undefined,
+    grouping: Grouping,
+  ): Adder => {
+    const [read, groupOf] = [readerOf(tree, accounts), GROUP_OF[grouping]];
+    const addUp = (page: OperationPage, positions: readonly number[]): Groups => {
+      const amounts = read(page);
+      const groups = new Map<string, RunningSums>();
+      positions.forEach((at) => {
+        const operation = page.live[at] as Operation;
+        const amount = amounts[at];
+        const sums = sumsAt(groups, groupOf(operation, tree));
+        sums.count += 1;
+        if (amount) addToPools(sums[amount.kind], amount, book && rateFor(book, amount.code, operation.date)?.date);
       });
       return groups;
-    }),
+    };
+    const addWhole = perPage((page) => addUp(page, [...page.live.keys()]));
+    const parts = new WeakMap<readonly number[], Groups>();
+    return (page, positions) => {
+      if (!positions) return addWhole(page);
+      if (!parts.has(positions)) parts.set(positions, addUp(page, positions));
+      return parts.get(positions) as Groups;
+    };
+  },
 );
 
-/** Gives a page's sums. They are kept until the page, an account or a category changes. */
-export function pageAdder(grouping: Grouping, ledger: Ledger, basis: RateBasis): (page: OperationPage) => Groups {
+/** Gives the sums of a page, or of some positions in it. They are kept until the page, an account or a category changes. */
+export function pageAdder(grouping: Grouping, ledger: Ledger, basis: RateBasis): Adder {
   const book = basis === 'daily' ? selectRateBook(ledger) : undefined;
   return adderOf(selectCategoryTree(ledger), selectAccountsById(ledger), book, grouping);
 }
@@ -85,14 +117,10 @@ export function sumsBy(
   period: Period = filter,
 ): Groups | undefined {
   if (!isLoadedFrom(ledger.operations, period.from)) return undefined;
-  const { narrow } = selectMatcher(ledger, filter);
+  const { positionsIn } = selectMatcher(ledger, filter);
   const addUp = pageAdder(grouping, ledger, basis);
-  const parts = new Map<string, Sums[]>();
-  const collect = (sums: Sums, key: string): void => {
-    if (!parts.get(key)?.push(sums)) parts.set(key, [sums]);
-  };
-  for (const page of pagesIn(ledger, period)) addUp(narrow(page)).forEach(collect);
-  const groups = new Map<string, Sums>();
-  parts.forEach((each, key) => groups.set(key, joinSums(each)));
+  const groups = new Map<string, RunningSums>();
+  const collect = (sums: Sums, key: string): unknown => addSums(sumsAt(groups, key), sums);
+  for (const page of pagesIn(ledger, period)) addUp(page, positionsIn(page)).forEach(collect);
   return groups;
 }

@@ -3,10 +3,9 @@ import type { Day } from '../days';
 import type { Period } from '../filter/filter';
 import type { Ledger } from '../ledger';
 import { decimalText, dividedBy, fractionOf, type DecimalText } from '../money/fraction';
-import { compareText } from '../ordering';
-import { alive, indexById, type Meter } from '../records';
-import { fold } from '../text';
+import type { Meter } from '../records';
 import { intervalsOf, totalUsed, type Interval } from '../utilities/consumption';
+import { selectMeters, selectPremises } from '../utilities/places';
 import { daysBetween } from './calendar';
 
 export interface Usage {
@@ -35,20 +34,20 @@ function usageOf(from: Day, to: Day, used: DecimalText): Usage {
 
 /** Consumption counts on the day it was read, so periods that adjoin share none and lose none. */
 export function reportByMeter(ledger: Ledger, { from = '', to = '9999' }: Period): MeterReport[] {
-  const premises = indexById(ledger.premises);
   const wasReadInPeriod = ({ to: { date } }: Interval): boolean => date >= from && date <= to;
-  const reports = alive(ledger.meters).flatMap((meter) => {
-    const intervals = intervalsOf(ledger, meter.id).filter(wasReadInPeriod);
-    const [first, last] = [intervals[0], intervals.at(-1)];
-    if (!first || !last) return [];
-    return {
-      meter,
-      premisesName: premises.get(meter.premisesId)?.name ?? '',
-      rows: intervals.map((each) => usageOf(each.from.date, each.to.date, each.used)),
-      total: usageOf(first.from.date, last.to.date, totalUsed(intervals)),
-      backwards: intervals.filter((each) => each.backwards).map((each) => each.to.date),
-    };
-  });
-  const rank = ({ premisesName, meter }: MeterReport): string => fold(`${premisesName}\n${meter.name}\n${meter.id}`);
-  return reports.sort((a, b) => compareText(rank(a), rank(b)));
+  const meters = selectMeters(ledger);
+  return selectPremises(ledger).flatMap((premises) =>
+    meters.flatMap((meter) => {
+      const intervals = meter.premisesId === premises.id ? intervalsOf(ledger, meter.id).filter(wasReadInPeriod) : [];
+      const [first, last] = [intervals[0], intervals.at(-1)];
+      if (!first || !last) return [];
+      return {
+        meter,
+        premisesName: premises.name,
+        rows: intervals.map((each) => usageOf(each.from.date, each.to.date, each.used)),
+        total: usageOf(first.from.date, last.to.date, totalUsed(intervals)),
+        backwards: intervals.filter((each) => each.backwards).map((each) => each.to.date),
+      };
+    }),
+  );
 }

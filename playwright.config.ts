@@ -21,5 +21,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: findBrowser() },
   },
+  projects: [
+    { name: 'app', testIgnore: 'sync.spec.ts' },
+    { name: 'drive-build', testMatch: 'support/drive.setup.ts', timeout: 600_000 },
+    { name: 'drive', testMatch: 'sync.spec.ts', dependencies: ['drive-build'] },
+  ],
   webServer: { command: `sirv dist/web --host 127.0.0.1 --port ${port} --quiet`, port },
 });

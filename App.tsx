@@ -10,10 +10,13 @@ import { CrashGuard } from './src/components/CrashGuard';
 import { OverlayHost } from './src/components/overlay/OverlayHost';
 import { Palette } from './src/context/Palette';
 import { Gate } from './src/navigation/Gate';
+import { LockGate } from './src/navigation/LockGate';
 import { PhoneColumn } from './src/navigation/PhoneColumn';
 import { editorMemory } from './src/services/editorMemory';
+import { lockAtLaunch } from './src/services/lock/session';
 import { preferences } from './src/services/preferences';
 import { store } from './src/services/store';
+import { homeWidget } from './src/widget/homeWidget';
 
 void preventAutoHideAsync();
 
@@ -22,10 +25,14 @@ export default function App(): ReactNode {
   useEffect(() => {
     // The app works without its fonts, its theme or a draft, so none of those failures stops it.
     const fonts = loadAsync({ K2D_400Regular, K2D_600SemiBold, ...Ionicons.font });
-    void Promise.allSettled([store.open(), preferences.load(), editorMemory.load(), fonts]).then(() => setLoaded(true));
+    void Promise.allSettled([lockAtLaunch(), store.open(), preferences.load(), editorMemory.load(), fonts]).then(() =>
+      setLoaded(true),
+    );
   }, []);
   useEffect(() => {
-    if (loaded) hide();
+    if (!loaded) return undefined;
+    hide();
+    return homeWidget?.keepFresh();
   }, [loaded]);
 
   if (!loaded) return null;
@@ -33,11 +40,13 @@ export default function App(): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <Palette>
         <PhoneColumn>
-          <CrashGuard>
-            <OverlayHost>
-              <Gate />
-            </OverlayHost>
-          </CrashGuard>
+          <LockGate>
+            <CrashGuard>
+              <OverlayHost layer="app">
+                <Gate />
+              </OverlayHost>
+            </CrashGuard>
+          </LockGate>
         </PhoneColumn>
       </Palette>
     </SafeAreaProvider>

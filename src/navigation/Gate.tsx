@@ -6,10 +6,12 @@ import { FirstLaunch } from '../screens/start/FirstLaunch';
 import { UnreadableData } from '../screens/start/UnreadableData';
 import { store } from '../services/store';
 import { Navigation } from './Navigation';
+import { useLinks } from './useLinks';
 import { useUpkeep } from './useUpkeep';
 
 function OpenLedger(): ReactNode {
   useUpkeep();
+  useLinks();
   return <Navigation />;
 }
 

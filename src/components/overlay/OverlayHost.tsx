@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
+import { AfterUnlock } from './AfterUnlock';
 import { Covered } from './Covered';
-import { useOverlays } from './stack';
+import { useOverlays, type Layer } from './stack';
 import { ToastHost } from './Toast';
 
-/** Draws the open sheets and dialogs, and the toast, above its children. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const overlays = useOverlays();
+/** Draws a layer's open sheets and dialogs above its children. The toast belongs to the app's layer. */
+export function OverlayHost({ layer, children }: { layer: Layer; children: ReactNode }): ReactNode {
+  const overlays = useOverlays().filter((overlay) => overlay.layer === layer);
   return (
     <>
       <Covered covered={overlays.length > 0}>{children}</Covered>
       {overlays.map(({ key, content }, at) => (
         <Covered key={key} covered={at < overlays.length - 1}>
-          {content}
+          {layer === 'app' ? <AfterUnlock>{content}</AfterUnlock> : content}
         </Covered>
       ))}
-      <ToastHost atTop={overlays.length > 0} />
+      {layer === 'app' && <ToastHost atTop={overlays.length > 0} />}
     </>
   );
 }

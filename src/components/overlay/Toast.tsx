@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { themed } from '../../context/Palette';
+import { useLocked } from '../../services/lock/session';
 import { t } from '../../services/texts';
 import { RADIUS, SIZE, SPACE } from '../../styles/tokens';
 import { Button } from '../Button';
@@ -28,7 +29,6 @@ const useToast = create<Toast | null>(() => null);
 
 export function showToast(toast: Toast): void {
   useToast.setState(toast, true);
-  AccessibilityInfo.announceForAccessibility(toast.text);
 }
 
 export function hideToast(): void {
@@ -38,10 +38,14 @@ export function hideToast(): void {
 export function ToastHost({ atTop }: { atTop: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToast();
+  const locked = useLocked();
+  // Beneath the lock it waits, unseen and unspoken.
+  const toast = useToast((latest) => (locked ? null : latest));
   useEffect(() => {
-    const timer = toast && setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer ?? undefined);
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;
 

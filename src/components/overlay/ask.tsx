@@ -11,7 +11,7 @@ import { Notice } from '../Notice';
 import { Row } from '../Row';
 import { Dialog } from './Dialog';
 import { Sheet } from './Sheet';
-import { present } from './stack';
+import { present, type Layer } from './stack';
 
 interface Question {
   title: string;
@@ -19,6 +19,7 @@ interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  layer?: Layer;
 }
 
 export async function askToConfirm({
@@ -27,26 +28,30 @@ export async function askToConfirm({
   confirmLabel,
   cancelLabel = t('common.cancel'),
   danger,
+  layer,
 }: Question): Promise<boolean> {
-  const answer = await present<true>((close) => (
-    <Dialog
-      title={title}
-      onDismiss={close}
-      footer={
-        <ButtonRow>
-          <Button label={cancelLabel} look="outlined" tone="text" onPress={close} testID="cancel" />
-          <Button
-            label={confirmLabel}
-            tone={danger ? 'danger' : 'accent'}
-            onPress={() => close(true)}
-            testID="confirm"
-          />
-        </ButtonRow>
-      }
-    >
-      {body}
-    </Dialog>
-  ));
+  const answer = await present<true>(
+    (close) => (
+      <Dialog
+        title={title}
+        onDismiss={close}
+        footer={
+          <ButtonRow>
+            <Button label={cancelLabel} look="outlined" tone="text" onPress={close} testID="cancel" />
+            <Button
+              label={confirmLabel}
+              tone={danger ? 'danger' : 'accent'}
+              onPress={() => close(true)}
+              testID="confirm"
+            />
+          </ButtonRow>
+        }
+      >
+        {body}
+      </Dialog>
+    ),
+    layer,
+  );
   return answer ?? false;
 }
 
@@ -73,19 +78,22 @@ export function askToChoose<T extends string>(title: string, items: readonly Men
 }
 
 /** Runs what the user asked for and, where it fails, says why. It gives undefined after a failure or a cancellation. */
-export async function reportingFailure<T>(task: () => Promise<T>): Promise<T | undefined> {
+export async function reportingFailure<T>(task: () => Promise<T>, layer?: Layer): Promise<T | undefined> {
   try {
     return await task();
   } catch (error) {
     if (error instanceof Cancelled) return undefined;
-    return present((close) => (
-      <Dialog
-        title={t('common.failed')}
-        onDismiss={close}
-        footer={<Button label={t('common.close')} onPress={close} testID="cancel" />}
-      >
-        <Notice tone="danger" text={errorText(error)} />
-      </Dialog>
-    ));
+    return present(
+      (close) => (
+        <Dialog
+          title={t('common.failed')}
+          onDismiss={close}
+          footer={<Button label={t('common.close')} onPress={close} testID="cancel" />}
+        >
+          <Notice tone="danger" text={errorText(error)} />
+        </Dialog>
+      ),
+      layer,
+    );
   }
 }

@@ -8,14 +8,17 @@ import { t } from '../../services/texts';
 import { RADIUS } from '../../styles/tokens';
 import { Button } from '../Button';
 import { Dialog } from './Dialog';
-import { present, type Close } from './stack';
+import { closeAllOverlays, present, type Close, type Layer } from './stack';
 
 const REDRAW_EVERY_MS = 80;
+
+const appWork = new Set<AbortController>();
 
 /** Cancelling makes the task's next `pace` call reject with `Cancelled`, and aborts `signal`. */
 export async function withProgress<T>(
   title: string,
   task: (pace: Pace, signal: AbortSignal) => Promise<T>,
+  layer: Layer = 'app',
 ): Promise<T> {
   const progress = createStore(() => 0);
   const cancellation = new AbortController();
@@ -34,7 +37,7 @@ export async function withProgress<T>(
         <ProgressBar label={title} progress={progress} />
       </Dialog>
     );
-  });
+  }, layer);
 
   let drawnAt = -Infinity;
   const pace: Pace = async (done) => {
@@ -45,11 +48,23 @@ export async function withProgress<T>(
     }
     if (cancellation.signal.aborted) throw new Cancelled();
   };
+  if (layer === 'app') appWork.add(cancellation);
   try {
     await pace(0);
     return await task(pace, cancellation.signal);
   } finally {
+    appWork.delete(cancellation);
     closeDialog?.();
+  }
+}
+
+/** Cancels the work beneath the lock, dismisses any question that it asks, and waits until it has ended. */
+export async function stopAppWork(pace: Pace): Promise<void> {
+  while (appWork.size > 0) {
+    for (const work of appWork) work.abort();
+    closeAllOverlays('app');
+    await breathe();
+    await pace(0);
   }
 }
 

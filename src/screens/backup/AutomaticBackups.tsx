@@ -7,7 +7,12 @@ import { listAutomaticBackups, type AutomaticBackup } from '../../services/backu
 import { shelf } from '../../services/device/shelf';
 import { showStamp } from '../../services/locale';
 import { t } from '../../services/texts';
+import { askToUnseal } from '../lock/askToUnseal';
 import { restoreFrom } from './restoreFlow';
+
+async function restore({ name, seal }: Pick<AutomaticBackup, 'name' | 'seal'>): Promise<void> {
+  if (!seal || (await askToUnseal(seal))) await restoreFrom(() => shelf.read(name));
+}
 
 /** The automatic backups on this device. Tapping one restores it, after the usual question. */
 export function AutomaticBackups(): ReactNode {
@@ -18,13 +23,13 @@ export function AutomaticBackups(): ReactNode {
   if (backups.length === 0) return null;
   return (
     <Group heading={t('restore.automatic')}>
-      {backups.map(({ name, madeAt, reason }) => (
+      {backups.map(({ name, madeAt, reason, seal }) => (
         <Row
           key={name}
-          icon="time-outline"
+          icon={seal ? 'lock-closed-outline' : 'time-outline'}
           label={showStamp(madeAt)}
-          detail={t(`restore.reasons.${reason}`)}
-          onPress={() => restoreFrom(() => shelf.read(name))}
+          detail={seal ? t('lock.sealed', { reason: t(`restore.reasons.${reason}`) }) : t(`restore.reasons.${reason}`)}
+          onPress={() => restore({ name, seal })}
           testID="automatic-backup"
         />
       ))}

@@ -21,6 +21,8 @@ const slowOnHermes = ['localeCompare', 'toLocaleString', 'toLocaleDateString'];
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'test-results', '**/.cache'] },
   expo,
+  // The benchmark's own packages are installed only when it runs.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^@actual-app/api$', '^esbuild$'] }] } },
   {
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: tests,

@@ -46,10 +46,13 @@ export class LedgerStore {
 
   /** The ledger with every page. They load in short slices, between which saves take their turn. */
   async whole(): Promise<Ledger> {
-    for (;;) {
+    for (let slice = 1; ; slice++) {
       const ledger = await this.withVolume(async (volume) => {
         await volume.loadMore(PAGES_PER_SLICE);
-        return volume.complete ? this.publish(volume) : undefined;
+        if (volume.complete) return this.publish(volume);
+        // After 1, 4, 16… slices: recent periods get their figures early, and screens redraw only a few times.
+        if (Math.log2(slice) % 2 === 0) this.publish(volume);
+        return undefined;
       });
       if (ledger) return ledger;
       await breathe();

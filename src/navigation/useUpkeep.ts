@@ -1,8 +1,10 @@
 // What the app does by itself once its first screen is up.
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useLedger } from '../hooks/useLedger';
 import { useToday } from '../hooks/useToday';
 import { resumeDraft } from '../screens/editor/openEditor';
+import { postOrShowFailure } from '../screens/templates/autoPosting';
 import { keepDailyBackup } from '../services/backups/automatic';
 import { store } from '../services/store';
 
@@ -14,8 +16,15 @@ const ignore = (): void => undefined;
 
 export function useUpkeep(): void {
   const complete = useLedger((ledger) => ledger.operations.complete);
+  const templates = useLedger((ledger) => ledger.templates);
   const today = useToday();
   useEffect(() => void resumeDraft().catch(ignore), []);
+  // A restore, a sync or an undo can each bring a template that is due.
+  useEffect(postOrShowFailure, [templates, today]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && postOrShowFailure());
+    return () => subscription.remove();
+  }, []);
   useEffect(() => {
     const work = complete ? () => store.tidy().then(keepDailyBackup) : () => store.whole();
     const timer = setTimeout(() => work().catch(ignore), complete ? QUIET_AFTER_MS : 0);

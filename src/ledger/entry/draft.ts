@@ -12,7 +12,7 @@ import { movementInput } from '../movement';
 import { saveOperation } from '../operations';
 import { OPERATION_TYPES, type Operation, type OperationType, type Stamp } from '../records';
 import { attempt, checkFields, onRefusal, Refusal, refuse } from '../refusal';
-import { chooseType, entryOf, type Entry } from './entry';
+import { chooseType, entryOf, savedEntry, type Entry } from './entry';
 import { recentlyLogged } from './habits';
 
 export interface Draft extends Entry {
@@ -57,13 +57,9 @@ export function startDraft(request: DraftRequest, lastAccountId: string, ledger:
     return { ...entry, ...chooseType(entry, request.type ?? 'expense', ledger, recent), ...now };
   }
   const { action, operation } = request;
-  const category = selectCategoryTree(ledger).resolve(operation.categoryId);
-  const refund = action === 'refund' || (operation.type === 'income' && category?.kind === 'expense');
-  const entry = entryOf(
-    { ...operation, categoryId: category?.id, type: refund ? 'income' : operation.type },
-    device.decimalMark,
-  );
-  return { ...entry, refund, ...now, ...(action === 'edit' && { id: operation.id, date: operation.date }) };
+  const draft = { ...savedEntry(operation, ledger, device.decimalMark), ...now };
+  if (action === 'refund') return { ...draft, type: 'income', refund: true };
+  return action === 'edit' ? { ...draft, id: operation.id, date: operation.date } : draft;
 }
 
 /** Saves the draft as it shows and, in the same commit, a transfer's fee as an expense. The draft's operation comes first. */

@@ -1,5 +1,6 @@
 // A movement while it is being typed: which amounts it asks for, and how one field moves the others.
 import { selectAccountsById, selectActiveAccounts } from '../accounts';
+import { selectCategoryTree } from '../categoryTree';
 import { convert, selectRateBook } from '../conversion';
 import type { Ledger } from '../ledger';
 import type { CurrencyCode } from '../money/iso4217';
@@ -36,6 +37,13 @@ export interface AskedAmount {
 export function entryOf(movement: Partial<Movement>, mark: DecimalMark): Entry {
   const inherited = movement.amount !== undefined;
   return { ...movementInput(movement, mark), typedOver: inherited, inherited, refund: false, fee: null };
+}
+
+/** A saved operation or template, opened again. */
+export function savedEntry(movement: Movement, ledger: Ledger, mark: DecimalMark): Entry {
+  const category = selectCategoryTree(ledger).resolve(movement.categoryId);
+  const refund = movement.type === 'income' && category?.kind === 'expense';
+  return { ...entryOf({ ...movement, categoryId: category?.id }, mark), refund };
 }
 
 function codeOf(ledger: Ledger, accountId: string): CurrencyCode | undefined {

@@ -4,14 +4,14 @@ import { nextVersion, requireLive, stampAfter, todayOn, type Change, type Comman
 import type { Day } from '../days';
 import { findOperation, type Ledger } from '../ledger';
 import { MAX_OPERATIONS } from '../limits';
-import { alive, type Template } from '../records';
+import { alive, type Movement, type Template } from '../records';
 import { refuse } from '../refusal';
 import { occurrenceOf } from './occurrence';
 import { advancedPast, countDue, dueDays, isDue } from './schedule';
 
-export function isPaused(ledger: Ledger, { accountId, targetAccountId = accountId }: Template): boolean {
+export function isPaused(ledger: Ledger, { type, accountId, targetAccountId }: Movement): boolean {
   const active = selectActiveAccounts(ledger).map(({ id }) => id);
-  return !active.includes(accountId) || !active.includes(targetAccountId);
+  return !active.includes(accountId) || (type === 'transfer' && !!targetAccountId && !active.includes(targetAccountId));
 }
 
 export function dueAutomatically(templates: readonly Template[], today: Day): Template[] {

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { ChipFace } from '../../components/ChipFace';
-import { DayTrigger } from '../../components/form/DayTrigger';
 import { FieldError } from '../../components/form/FieldError';
 import type { FieldBinding } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useToday';
 import { shiftDay, type Day } from '../../ledger/days';
 import { showDay } from '../../services/locale';
 import { t } from '../../services/texts';
-import { SIZE, SPACE } from '../../styles/tokens';
+import { SPACE } from '../../styles/tokens';
+import { DayChip } from './DayChip';
 
 /** Today and yesterday in one tap, and the date picker for any other day. */
 export function DayLine({ value, onChange, error }: FieldBinding<Day>): ReactNode {
@@ -32,11 +31,14 @@ export function DayLine({ value, onChange, error }: FieldBinding<Day>): ReactNod
         onPress={() => onChange(yesterday)}
         testID="date-yesterday"
       />
-      <DayTrigger label={t('common.date')} value={value} onChange={onChange} testID="date">
-        <View style={styles.target}>
-          <ChipFace icon="calendar-outline" label={other ? showDay(value) : t('editor.otherDay')} chosen={other} />
-        </View>
-      </DayTrigger>
+      <DayChip
+        label={t('common.date')}
+        text={other ? showDay(value) : t('editor.otherDay')}
+        chosen={other}
+        value={value}
+        onChange={onChange}
+        testID="date"
+      />
       <FieldError text={error} />
     </View>
   );
@@ -44,5 +46,4 @@ export function DayLine({ value, onChange, error }: FieldBinding<Day>): ReactNod
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, marginVertical: -SPACE.xs },
-  target: { minHeight: SIZE.touch, justifyContent: 'center' },
 });

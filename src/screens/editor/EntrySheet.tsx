@@ -27,6 +27,8 @@ import { useAmountKeys } from './useAmountKeys';
 
 interface Props {
   title: string;
+  /** An operation's editor has no room for its title, which then only labels the sheet. */
+  showsTitle?: boolean;
   form: EntryForm;
   /** Lines beneath the amounts. */
   remarks?: readonly string[];
@@ -46,6 +48,7 @@ const TONES = { expense: 'accent', income: 'income', transfer: 'transfer' } as c
 /** The fields and keypad that operations and templates share. */
 export function EntrySheet({
   title,
+  showsTitle,
   form,
   remarks = [],
   when,
@@ -105,6 +108,11 @@ export function EntrySheet({
       }
     >
       <View style={styles.fields}>
+        {showsTitle && (
+          <Words variant="bodyStrong" role="heading">
+            {title}
+          </Words>
+        )}
         <View style={styles.amounts}>
           {amounts.map((asked) => (
             <AmountLine

@@ -3,6 +3,8 @@ import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native'
 import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/form/FieldError';
 import { useFieldStyles } from '../../components/form/fieldStyles';
+import { IconButton } from '../../components/IconButton';
+import { Words } from '../../components/Words';
 import { useColors } from '../../context/Palette';
 import { followEarlier } from '../../ledger/entry/entry';
 import { suggestByNote } from '../../ledger/entry/habits';
@@ -11,6 +13,7 @@ import { currentLedger, device } from '../../services/store';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
 import type { EntryForm } from './entryForm';
+import { useDictation } from './useDictation';
 
 interface Props {
   form: EntryForm;
@@ -18,7 +21,9 @@ interface Props {
   children: ReactNode;
 }
 
-export function NoteLine({ form: { values, errors, change }, children }: Props): ReactNode {
+export function NoteLine({ form, children }: Props): ReactNode {
+  const { values, errors, change } = form;
+  const voice = useDictation(form);
   const field = useFieldStyles();
   const [found, setFound] = useState<readonly Operation[]>([]);
   const suggestions = values.note ? found.filter(({ type }) => type === values.type) : [];
@@ -33,6 +38,17 @@ export function NoteLine({ form: { values, errors, change }, children }: Props):
   };
   return (
     <View>
+      <FieldError text={voice.error} />
+      {!!voice.remark && (
+        <Words
+          variant="caption"
+          tone={voice.listening ? 'accent' : 'warning'}
+          aria-live={voice.listening ? 'off' : 'polite'}
+          testID="voice-remark"
+        >
+          {voice.remark}
+        </Words>
+      )}
       <View style={styles.line}>
         <TextInput
           aria-label={t('editor.note')}
@@ -43,6 +59,13 @@ export function NoteLine({ form: { values, errors, change }, children }: Props):
           enterKeyHint="done"
           testID="note"
           style={[field.box, field.input, styles.input, !!errors.note && field.wrong]}
+        />
+        <IconButton
+          icon={voice.listening ? 'stop-circle' : 'mic-outline'}
+          tone={voice.listening ? 'danger' : 'accent'}
+          label={t(voice.listening ? 'voice.stop' : 'voice.start')}
+          onPress={voice.toggle}
+          testID="microphone"
         />
       </View>
       <FieldError text={errors.note} />

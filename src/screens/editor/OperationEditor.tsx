@@ -18,6 +18,7 @@ import { remember } from '../../services/editorMemory';
 import { currentLedger, device, store } from '../../services/store';
 import { t } from '../../services/texts';
 import { impliedRateOffer } from '../currencies/impliedRateOffer';
+import { saveAsTemplate } from '../templates/openTemplate';
 import { DayLine } from './DayLine';
 import { EntrySheet } from './EntrySheet';
 import { SavedOperationChips } from './SavedOperationChips';
@@ -36,6 +37,7 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
   const ledger = useLedger((whole) => whole);
   const showMoney = useShowMoney();
   const saved = values.id ? ledger.operations.loaded(values.id) : undefined;
+  const recurs = ledger.templates.some(({ id, deleted }) => id === saved?.templateId && !deleted);
   const shown = asShown(values, ledger, device.decimalMark);
 
   const [untouched, setUntouched] = useState(resumed ? undefined : draft);
@@ -98,6 +100,14 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
               label={t(values.fee === null ? 'editor.addFee' : 'editor.removeFee')}
               onPress={() => change({ fee: values.fee === null ? '' : null })}
               testID="toggle-fee"
+            />
+          )}
+          {!saved?.adjustment && !recurs && (
+            <Chip
+              icon="repeat"
+              label={t('templates.saveAs')}
+              onPress={() => saveAsTemplate(shown)}
+              testID="save-as-template"
             />
           )}
         </>

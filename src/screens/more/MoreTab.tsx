@@ -4,6 +4,7 @@ import { Group } from '../../components/Group';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { t } from '../../services/texts';
+import { TemplatesRow } from '../templates/TemplatesRow';
 
 export function MoreTab(): ReactNode {
   const { navigate } = useNavigation();
@@ -28,7 +29,7 @@ export function MoreTab(): ReactNode {
           onPress={() => navigate('recentlyDeleted')}
           testID="more-deleted"
         />
-        <Row icon="repeat" label={t('templates.title')} onPress={() => navigate('templates')} testID="more-templates" />
+        <TemplatesRow />
       </Group>
       <Group>
         <Row icon="cloud-outline" label={t('backup.title')} onPress={() => navigate('backup')} testID="more-backup" />

@@ -12,6 +12,8 @@ import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
 import { MissingRates } from '../currencies/MissingRates';
 import { FilterBar } from '../filter/FilterBar';
+import { DueNotice } from '../templates/DueNotice';
+import { PostingFailure } from '../templates/PostingFailure';
 import { MatchSummary } from './MatchSummary';
 
 interface Props {
@@ -34,6 +36,8 @@ export function ListTop({ filter, selecting, addedId = '' }: Props): ReactNode {
   return (
     <View style={styles.top}>
       {(hasOperations || filtering) && <FilterBar besideSearch={!selecting} />}
+      <PostingFailure />
+      <DueNotice />
       {addedIsHidden && (
         <Notice
           text={t('operations.hiddenByFilter')}

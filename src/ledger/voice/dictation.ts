@@ -38,7 +38,7 @@ export function dictate(
     edits: {
       ...(amount && { [field]: asTyped(amount, mark) }),
       ...(category && { categoryId: category.id, type: entry.refund ? entry.type : category.kind }),
-      note: `${entry.note.trim()} ${note}`.trim(),
+      ...(note && { note: `${entry.note.trim()} ${note}`.trim() }),
     },
     takenAs: currency && !symbol.includes(currency) ? code : undefined,
   };

@@ -37,7 +37,7 @@ export function NoteLine({ form, children }: Props): ReactNode {
     Keyboard.dismiss();
   };
   return (
-    <View>
+    <View style={styles.lines}>
       <FieldError text={voice.error} />
       {!!voice.remark && (
         <Words
@@ -92,8 +92,9 @@ export function NoteLine({ form, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  lines: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, minWidth: 0, minHeight: 44 },
-  strip: { marginHorizontal: -SPACE.l, marginTop: 2 },
+  strip: { marginHorizontal: -SPACE.l },
   chips: { gap: SPACE.s, paddingHorizontal: SPACE.l },
 });

@@ -50,7 +50,7 @@ export function useDictation(form: EntryForm): Status & { toggle: () => void } {
     const typed = values.note === note.current.dictated ? note.current.typed : values.note;
     const heard = dictate({ ...values, note: typed }, transcript, language, currentLedger(), device.decimalMark);
     if (!heard) return { error: t('voice.nothing') };
-    note.current = { typed, dictated: heard.edits.note };
+    note.current = { typed, dictated: heard.edits.note ?? values.note };
     change(heard.edits);
     return { remark: heard.takenAs && t('voice.takenAs', { code: heard.takenAs }) };
   };

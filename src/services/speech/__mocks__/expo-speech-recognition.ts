@@ -1,4 +1,6 @@
 // Stands in for the native module under Jest. A test plays the recogniser's events through `emit`.
+import { jest } from '@jest/globals';
+
 type Listener = (event: unknown) => void;
 
 const listeners = new Set<[string, Listener]>();

@@ -22,7 +22,11 @@ module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'test-results', '**/.cache'] },
   expo,
   // The benchmark's own packages are installed only when it runs.
-  { files: ['bench/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^@actual-app/api$', '^esbuild$'] }] } },
+  {
+    files: ['bench/**'],
+    settings: { 'import/ignore': ['@actual-app'] },
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^@actual-app/api$', '^esbuild$'] }] },
+  },
   {
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: tests,

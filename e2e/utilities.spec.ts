@@ -75,7 +75,7 @@ test('a new user gets from the empty tab to a first bill, adding what is missing
   await save(page, { 'category-name': 'Heating' });
   await expect(reach(page, 'bill-total')).toBeVisible();
   await tap(page, 'form-save', 'past-bill');
-  await expect(reach(page, 'bill-expense')).toContainText(/Home: Gas.*Bank.*€13\.16/);
+  await expect(reach(page, 'bill-expense')).toContainText(/€13\.16 · Bank.*Home: Gas/);
 });
 
 test('a combined expense leads to its bill, and deleting that takes the expense and frees the readings', async ({

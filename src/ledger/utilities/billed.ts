@@ -62,11 +62,12 @@ export function lockingBillId(spans: readonly Span[], reading: Reading): string 
   return spansUsing(spans, reading).find((span) => span.billId)?.billId;
 }
 
+const clashing = weakMapMemoize((spans: readonly Span[]) =>
+  spans.filter(({ from, to }) => from < to && spansAcross(spans, from, to).length > 1),
+);
+
 /** Bills that charge for the same days of one meter, as when two phones have billed different periods. */
-export function overlappingBillIds(tables: UtilityTables, premisesId: string): ReadonlySet<string | undefined> {
-  const clashing = metersOf(tables, premisesId).flatMap((meter) => {
-    const spans = billedSpans(tables, meter);
-    return spans.filter(({ from, to }) => from < to && spansAcross(spans, from, to).length > 1);
-  });
-  return new Set(clashing.map((span) => span.billId));
+export function overlappingBillIds(tables: UtilityTables, premisesId: string): ReadonlySet<string> {
+  const spans = metersOf(tables, premisesId).flatMap((meter) => clashing(billedSpans(tables, meter)));
+  return new Set(spans.flatMap((span) => span.billId ?? []));
 }

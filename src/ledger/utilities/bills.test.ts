@@ -4,7 +4,8 @@ import { writeBackup } from '../backup/write';
 import { saveOperation } from '../operations';
 import { restoreOperations } from '../recentlyDeleted';
 import { alive } from '../records';
-import { STAMPS, typedOperation, unhurried } from '../testing/samples';
+import { account, ledgerOf, STAMPS, TODAY, typedOperation, unhurried } from '../testing/samples';
+import { suggestedPosting } from './billDefaults';
 import { overlappingBillIds } from './billed';
 import { deleteBill } from './bills';
 import { outcomesFor, paymentsFor } from './charges';
@@ -103,12 +104,33 @@ test('another currency makes its own bill, and needs the amount paid', () => {
 test('a reading back-dated into a bill changes nothing, is not billed again and can be taken out', () => {
   const phone = new Phone();
   const { bills } = phone.bill();
-  expect(() => phone.read('01-15', '20', { replaced: true })).toThrow('replacedInBill');
+  expect(() => phone.read('01-15', '20', { replaced: true })).toThrow('changesBill');
   phone.read('01-15', '1100');
   expect([phone.tables.bills, phone.used]).toEqual([bills, '150']);
   expect(() => phone.bill(ALL_YEAR)).toThrow('nothing');
   phone.run(deleteReading(phone.readings[1]));
   expect(flags(phone)).toEqual([true, true]);
+});
+
+test('a late reading of the old meter cannot add to a billed replacement', () => {
+  const phone = new Phone();
+  phone.read('02-28', '25', { replaced: true });
+  phone.bill();
+  expect(() => phone.read('02-10', '1160')).toThrow('changesBill');
+});
+
+test('the next bill is offered as the last one was paid', () => {
+  const phone = new Phone({
+    ...homeWithWater(),
+    accounts: [account('Cash', 'EUR', '0.00'), account('Bank', 'EUR', '0.00')],
+  });
+  phone.bill({ accountId: 'bank', combined: true });
+  expect(suggestedPosting(ledgerOf(phone.tables), phone.tables.premises[0], TODAY)).toEqual({
+    accountId: 'bank',
+    categoryId: 'utilities',
+    combined: true,
+    date: TODAY,
+  });
 });
 
 describe('the restored expense of a deleted bill', () => {

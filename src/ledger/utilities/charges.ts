@@ -1,12 +1,14 @@
 // What a period would cost: the arithmetic of a bill before it is posted.
+import { weakMapMemoize } from 'reselect';
 import { derivedId } from '../command';
 import { firstDayOf, type Day } from '../days';
 import type { Period } from '../filter/filter';
 import { compareFractions, fractionOf, plus, times } from '../money/fraction';
 import type { CurrencyCode } from '../money/iso4217';
 import { amountText, minorOf, roundedMoney, ZERO, type Money } from '../money/money';
+import { compareText } from '../ordering';
 import type { BillLine, Meter, Premises, Reading, Tariff } from '../records';
-import { billedSpans, spansAcross } from './billed';
+import { billedSpans, type Span } from './billed';
 import { intervalsOf, totalUsed, type Interval } from './consumption';
 import { metersOf, type UtilityTables } from './places';
 import { tariffOn } from './tariffs';
@@ -34,9 +36,21 @@ export interface Payment {
   readonly cost: Money;
 }
 
-export function unbilledIntervals(tables: UtilityTables, meter: Meter): Interval[] {
-  const spans = billedSpans(tables, meter);
-  return intervalsOf(tables, meter.id).filter(({ from, to }) => spansAcross(spans, from.date, to.date).length === 0);
+/** The intervals that no span reaches into, in one pass over both. */
+const outside = weakMapMemoize((intervals: readonly Interval[], spans: readonly Span[]): readonly Interval[] => {
+  const ahead = [...spans].sort((a, b) => compareText(b.from, a.from));
+  let billedUntil = '';
+  return intervals.filter(({ from, to }) => {
+    for (let span = ahead.at(-1); span && span.from < to.date; span = ahead.at(-1)) {
+      if (span.to > billedUntil) billedUntil = span.to;
+      ahead.pop();
+    }
+    return billedUntil <= from.date;
+  });
+});
+
+export function unbilledIntervals(tables: UtilityTables, meter: Meter): readonly Interval[] {
+  return outside(intervalsOf(tables, meter.id), billedSpans(tables, meter));
 }
 
 /** From the last billed reading to the latest. With nothing after the last bill, whatever is unbilled before it. */

@@ -1,5 +1,5 @@
 // A meter's readings in order, and what was used between each two.
-import { createSelector } from 'reselect';
+import { createSelector, weakMapMemoize } from 'reselect';
 import { derivedId } from '../command';
 import type { Day } from '../days';
 import { decimalText, fractionOf, minus, plus, type DecimalText } from '../money/fraction';
@@ -54,7 +54,7 @@ export const selectReadingsByMeter = createSelector(
     }
     const pin = (meterId: string, date: Day, value: DecimalText): void => {
       const stored = meters.get(meterId)?.get(date);
-      if (stored) put({ ...stored, value, deleted: false });
+      if (stored && (stored.deleted || stored.value !== value)) put({ ...stored, value, deleted: false });
     };
     for (const { lines } of alive(bills).sort((a, b) => compareText(a.id, b.id))) {
       for (const line of lines) {
@@ -85,15 +85,15 @@ export function intervalBetween(from: Reading, to: Reading): Interval {
   return { from, to, used: backwards ? '0' : decimalText(parts.reduce(plus)), backwards };
 }
 
-const intervals = new WeakMap<readonly Reading[], readonly Interval[]>();
+/** Kept for each pair too, so that a new reading works out only its own intervals. */
+const knownInterval = weakMapMemoize(intervalBetween);
+const intervalsAlong = weakMapMemoize((readings: readonly Reading[]) =>
+  readings.slice(1).map((to, at) => knownInterval(readings[at] as Reading, to)),
+);
 
 /** Oldest first. */
 export function intervalsOf(tables: ReadingTables, meterId: string): readonly Interval[] {
-  const readings = readingsOf(tables, meterId);
-  const known =
-    intervals.get(readings) ?? readings.slice(1).map((to, at) => intervalBetween(readings[at] as Reading, to));
-  intervals.set(readings, known);
-  return known;
+  return intervalsAlong(readingsOf(tables, meterId));
 }
 
 export function totalUsed(some: readonly Pick<Interval, 'used'>[]): DecimalText {

@@ -90,8 +90,7 @@ export function saveReading(input: ReadingInput): Command {
         return checkDay(input.date);
       },
       value: () => number(input.value),
-      replaced: () =>
-        replaced && around.length > 0 ? refuse('utilities.reading.replacedInBill', {}, 'value') : replaced,
+      replaced: () => (replaced && around.length > 0 ? refuse('utilities.reading.changesBill', {}, 'value') : replaced),
       oldFinalValue: () => optional(input.oldFinalValue),
       newStartValue: () => optional(input.newStartValue),
     });
@@ -103,6 +102,16 @@ export function saveReading(input: ReadingInput): Command {
     values.newStartValue ??= relieved?.newStartValue;
     const following = relieved ? [revised(relieved, NOT_REPLACED, device)] : [];
     checkOrder(values, { previous, next: following[0] ?? next }, device.decimalMark);
+    // The bill took the old meter to end at the previous reading, so what this one adds could never be billed.
+    if (
+      around.length > 0 &&
+      next?.replaced &&
+      !next.oldFinalValue &&
+      previous &&
+      isBelow(previous.value, values.value)
+    ) {
+      refuse('utilities.reading.changesBill', {}, 'value');
+    }
 
     const id = edited?.date === date ? edited.id : readingId(meterId, date);
     const updatedAt = stampAfter(

@@ -1,7 +1,8 @@
 // Regions and their dated tariffs.
 import { derivedId, nextVersion, requireLive, tombstoneOf, type Command } from '../command';
-import { currencyRecords } from '../currencies';
+import { currencyRecords, selectReferenceCode } from '../currencies';
 import { checkDay, type Day } from '../days';
+import type { CurrencyCode } from '../money/iso4217';
 import { notNegative, parseDecimal } from '../money/parse';
 import { compareText } from '../ordering';
 import { alive, type LedgerRecord, type Tables, type Tariff, type Utility } from '../records';
@@ -26,6 +27,14 @@ export function tariffOn(
   day: Day,
 ): Tariff | undefined {
   return tariffsOf(tables, regionId, utility).find((tariff) => tariff.validFrom <= day);
+}
+
+/** What a new tariff starts with: the currency of the region's latest one, else the reference. */
+export function usualCurrency(tables: Pick<Tables, 'tariffs' | 'reference'>, regionId: string): CurrencyCode {
+  const [latest] = alive(tables.tariffs)
+    .filter((tariff) => tariff.regionId === regionId)
+    .sort((a, b) => compareText(b.validFrom, a.validFrom));
+  return latest?.currencyCode ?? selectReferenceCode(tables);
 }
 
 export function saveRegion({ id, name }: { id?: string; name: string }): Command {

@@ -62,7 +62,7 @@ export const utilities = {
     tooHigh: 'A reading cannot be higher than the next one, %{limit}.',
     finalTooLow: 'The old meter cannot end below its previous reading, %{limit}.',
     belowStart: 'A reading cannot be lower than the new meter’s start value, %{limit}.',
-    replacedInBill: 'That date is already billed. Delete the bill to record a replacement there.',
+    changesBill: 'This would change consumption that is already billed. Delete that bill first.',
     replacementMoved: 'This reading records a replacement, so its date cannot move past another reading.',
   },
   region: {
@@ -108,6 +108,7 @@ export const utilities = {
     readingsReplaced: 'Readings %{from} to %{to}, with the meter replaced between',
     sum: '%{quantity} × %{price} + %{standing} standing charge',
     total: 'Total',
+    totalIn: 'Total in %{code}',
     combinedHint: 'Otherwise each meter gets its own.',
     combined: 'One combined expense',
     date: 'Date paid',

@@ -6,7 +6,6 @@ import { Spinner } from '../../components/Spinner';
 import { useScreenLedger } from '../../hooks/useScreenLedger';
 import { useShowMoney } from '../../hooks/useShowMoney';
 import { selectAccountsById } from '../../ledger/accounts';
-import { selectCategoryTree } from '../../ledger/categoryTree';
 import { moneyOf } from '../../ledger/money/money';
 import { expensesOf } from '../../ledger/utilities/bills';
 import { showDay } from '../../services/locale';
@@ -24,16 +23,16 @@ export function BillExpenses({ billId }: { billId: string }): ReactNode {
     <Group heading={t('utilities.bill.expenses')}>
       {expenses.map((operation) => {
         const account = selectAccountsById(ledger).get(operation.accountId);
-        const category = selectCategoryTree(ledger).resolve(operation.categoryId)?.name ?? t('common.uncategorised');
         return (
-          <Row
-            key={operation.id}
-            label={operation.note || category}
-            detail={[account?.name, showDay(operation.date)].join(' · ')}
-            figure={account && showMoney(moneyOf(operation.amount, account.currencyCode))}
-            onPress={() => openEditor({ action: 'edit', operation })}
-            testID="bill-expense"
-          />
+          account && (
+            <Row
+              key={operation.id}
+              label={`${showMoney(moneyOf(operation.amount, account.currencyCode))} · ${account.name}`}
+              detail={[showDay(operation.date), operation.note].filter(Boolean).join(' · ')}
+              onPress={() => openEditor({ action: 'edit', operation })}
+              testID="bill-expense"
+            />
+          )
         );
       })}
     </Group>

@@ -44,7 +44,8 @@ function BillForm({ premises, close }: { premises: Premises; close: Close }): Re
     <FormSheet
       title={t('utilities.bill.new')}
       saveLabel={t('utilities.bill.create')}
-      form={form}
+      // With several meters the account is below the fold, so its error also shows beside the button.
+      form={{ ...form, errors: { form: form.errors.form ?? form.errors.accountId ?? form.errors.categoryId } }}
       onClose={close}
       onSave={save}
     >
@@ -61,7 +62,12 @@ function BillForm({ premises, close }: { premises: Premises; close: Close }): Re
       {!blocked && totals.length > 0 && (
         <View style={styles.totals}>
           {totals.map(({ key, cost }) => (
-            <FactLine key={key} label={t('utilities.bill.total')} figure={showMoney(cost)} testID="bill-total" />
+            <FactLine
+              key={key}
+              label={t(totals.length > 1 ? 'utilities.bill.totalIn' : 'utilities.bill.total', { code: cost.code })}
+              figure={showMoney(cost)}
+              testID="bill-total"
+            />
           ))}
           {totals.length > 1 && <Notice text={t('utilities.bill.severalCurrencies')} />}
         </View>

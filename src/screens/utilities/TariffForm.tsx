@@ -6,12 +6,11 @@ import { Notice } from '../../components/Notice';
 import { present, type Close } from '../../components/overlay/stack';
 import { useForm } from '../../hooks/useForm';
 import { todayOn } from '../../ledger/command';
-import { selectReferenceCode } from '../../ledger/currencies';
 import { firstDayOf } from '../../ledger/days';
 import type { DecimalText } from '../../ledger/money/fraction';
 import { asTyped } from '../../ledger/money/parse';
 import type { Tariff } from '../../ledger/records';
-import { deleteTariff, saveTariff, type TariffInput } from '../../ledger/utilities/tariffs';
+import { deleteTariff, saveTariff, usualCurrency, type TariffInput } from '../../ledger/utilities/tariffs';
 import { currentLedger, device, store } from '../../services/store';
 import { t } from '../../services/texts';
 import { DecimalField } from './DecimalField';
@@ -29,7 +28,7 @@ export function openTariffForm(start: Start): void {
 function TariffForm({ start, close }: { start: Start; close: Close }): ReactNode {
   const form = useForm<TariffInput>(() => ({
     utility: 'electricity',
-    currencyCode: selectReferenceCode(currentLedger()),
+    currencyCode: usualCurrency(currentLedger(), start.regionId),
     validFrom: firstDayOf('month', todayOn(device)),
     ...start,
     unitPrice: asTyped(start.unitPrice ?? '', device.decimalMark),
@@ -49,7 +48,7 @@ function TariffForm({ start, close }: { start: Start; close: Close }): ReactNode
       onSave={(input) => store.run(saveTariff(input)).then(() => close())}
     >
       {start.id !== undefined && <Notice text={t('utilities.tariff.editHint')} />}
-      <UtilityField {...form.bind('utility')} />
+      <UtilityField value={form.values.utility} onChange={(utility) => form.change({ ...form.values, utility })} />
       <DecimalField
         label={t('utilities.tariff.unitPrice')}
         hint={t('utilities.tariff.unitPriceHint')}

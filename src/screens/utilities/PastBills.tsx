@@ -28,9 +28,10 @@ export function PastBills({ premisesId }: { premisesId: string }): ReactNode {
         <Row
           key={id}
           leading={overlapping.has(id) && <Icon name="warning" tone="warning" />}
-          label={showPeriod(periodFrom, periodTo)}
-          detail={overlapping.has(id) ? t('utilities.bill.overlaps') : undefined}
-          figure={showMoney(moneyOf(total, currencyCode))}
+          label={showMoney(moneyOf(total, currencyCode))}
+          detail={[showPeriod(periodFrom, periodTo), overlapping.has(id) && t('utilities.bill.overlaps')]
+            .filter(Boolean)
+            .join('\n')}
           onPress={() => navigator.navigate('bill', { billId: id })}
           testID="past-bill"
         />

@@ -39,6 +39,9 @@ test('months follow the shared filter and the choice of rates, agree with the li
   await tap(page, 'report-rates-current', 'report-period', 'filter-preset-thisMonth');
   await expect(reach(page, 'report-spending')).toHaveText('€63.50');
   await inspectChart(page, 'reports-one-month');
+  const plot = (await reach(page, 'report-chart').boundingBox())!;
+  const label = (await reach(page, 'report-chart').locator('..').getByText('Mar 2027').boundingBox())!;
+  expect(label.x + label.width / 2).toBeCloseTo(plot.x + plot.width / 2, 0);
   await tap(page, 'tab-operations');
   await expect(reach(page, 'match-spending')).toHaveText('€63.50');
 });

@@ -7,7 +7,6 @@ import type { ChartData } from './series';
 
 /** Further from the centre than this, a third date would crowd one of the ends. */
 const NEAR_CENTRE = 0.05;
-const THIRD = 1 / 3;
 
 /** The first and last dates, and a third beneath the step nearest the centre. */
 export function StepAxis({ data }: { data: ChartData }): ReactNode {
@@ -15,11 +14,11 @@ export function StepAxis({ data }: { data: ChartData }): ReactNode {
   const shares = sharesOf(data);
   const middle = nearestStep(shares, 0.5);
   const offset = (shares[middle] ?? 0) - 0.5;
-  const shift = Math.abs(offset) <= NEAR_CENTRE ? offset : undefined;
+  const shift = Math.abs(offset) <= NEAR_CENTRE ? 3 * offset : undefined;
   const marks = [
-    ['left', steps.length > 1 && steps[0], THIRD + (shift ?? 0)],
-    ['center', shift !== undefined && steps[middle], THIRD],
-    ['right', steps.length > 1 && steps.at(-1), THIRD - (shift ?? 0)],
+    ['left', steps.length > 1 && steps[0], 1 + (shift ?? 0)],
+    ['center', shift !== undefined && steps[middle], 1],
+    ['right', steps.length > 1 && steps.at(-1), 1 - (shift ?? 0)],
   ] as const;
   return (
     <View aria-hidden style={styles.axis}>

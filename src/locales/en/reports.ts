@@ -47,6 +47,7 @@ export const reports = {
   totals: 'Totals',
   table: 'Figures',
   withUnit: '%{heading} (%{unit})',
+  rounding: 'Each converted figure is rounded by itself, so the last digits may not add up.',
   showMore: 'Show more',
   exportCsv: 'Export CSV',
   leftOut: 'Left out for want of a rate',

@@ -13,6 +13,7 @@ import { NothingToReport } from './NothingToReport';
 import { moneyCsv, moneySeries, moneyTable, withRateColumns, withUnit, type MoneyGrid } from './presentation';
 import { RateControls } from './RateControls';
 import type { ReportViewProps } from './reportView';
+import { RoundingNote } from './RoundingNote';
 import { TableHeading } from './TableHeading';
 
 function gridOf({ days, lines, totals, change }: AccountReport): MoneyGrid {
@@ -69,6 +70,7 @@ export function BalancesView({ ledger, scope }: ReportViewProps): ReactNode {
       <ChartCard title={withUnit(t('reports.balances.title'), grid.code)} data={chart} />
       <TableHeading kind="balances" csvRows={() => withRateColumns(moneyCsv(grid), report, scope.basis)} />
       <FigureTable table={moneyTable(grid, showMoney)} />
+      {report.converted && <RoundingNote />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { withRateColumns } from './presentation';
 import { RankedCategory } from './RankedCategory';
 import { RateControls } from './RateControls';
 import type { ReportViewProps } from './reportView';
+import { RoundingNote } from './RoundingNote';
 import { TableHeading } from './TableHeading';
 import { TotalsCard } from './TotalsCard';
 
@@ -32,6 +33,7 @@ export function CategoriesView({ ledger, scope }: ReportViewProps): ReactNode {
           <RankedCategory key={row.id} row={row} fullShare={Number(largest.share)} />
         ))}
       </Group>
+      {report.converted && <RoundingNote />}
     </>
   );
 }

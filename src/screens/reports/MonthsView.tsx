@@ -21,6 +21,7 @@ import {
 } from './presentation';
 import { RateControls } from './RateControls';
 import type { ReportViewProps } from './reportView';
+import { RoundingNote } from './RoundingNote';
 import { TableHeading } from './TableHeading';
 import { TotalsCard } from './TotalsCard';
 
@@ -66,6 +67,7 @@ export function MonthsView({ ledger, scope }: ReportViewProps): ReactNode {
       <ChartCard title={withUnit(t('reports.months.title'), grid.code)} data={chart} />
       <TableHeading kind="months" csvRows={() => withRateColumns(moneyCsv(grid), report, scope.basis)} />
       <FigureTable table={moneyTable(grid, showMoney)} />
+      {report.converted && <RoundingNote />}
     </>
   );
 }

@@ -38,7 +38,13 @@ export function ReportChooser({
 }
 
 const useStyles = themed((colors) => ({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.panel },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
   tab: {
     flexGrow: 1,
     minWidth: '22%',

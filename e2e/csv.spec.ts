@@ -57,7 +57,7 @@ test('a spreadsheet is asked about, previewed, imported after a backup, and undo
     '01.02.2027;-3,40;cash;Snacks',
     '02.02.2027;1.200;Bank;Salary',
   );
-  await expect(page.getByText('Which day is “01.02.2027” in row 2?')).toBeVisible();
+  await expect(page.getByText('Row 2: which day is “01.02.2027”?')).toBeVisible();
   await inspect(page, 'import-day-order');
   await tap(page, 'menu-dmy');
   await expect(page.getByText('Which currency is “Bank” in?')).toBeVisible();

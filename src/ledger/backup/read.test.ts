@@ -60,6 +60,8 @@ test.each([
   ['restore.notABackup', '{"name":"something else"}'],
   ['restore.cutOff', plainFile().slice(0, 400)],
   ['restore.newerSchema', plainFile((_, file) => (file.schemaVersion = 2))],
+  ['restore.badSchema', plainFile((_, file) => (file.schemaVersion = '1'))],
+  ['operations[0].updatedAt: restore.badStamp', withOperation({ updatedAt: '1900-01-01T00:00:00+14:00' })],
   ['restore.missingTable', plainFile((tables) => delete tables.operations)],
   ['restore.oneReference', plainFile(({ currencies }) => (currencies[1].isReference = true))],
   ['operations[1]: restore.repeatedId', plainFile(({ operations }) => operations.push(operations[0]))],

@@ -8,6 +8,7 @@ import { onRefusal, Refusal, refuse } from '../refusal';
 import { currenciesFromFile } from './currencyFields';
 import { fileAmount, linked, linkMovement } from './links';
 import { ENVELOPE_SHAPE, SHAPES, type FileRecord } from './shapes';
+import { requireParsable } from './size';
 import { SCHEMA_VERSION, type Backup } from './write';
 
 /** A file without these is some other file, or has lost its data: restoring it would empty the ledger. */
@@ -31,7 +32,9 @@ function at<T>(place: () => string, check: () => T): T {
 
 function openEnvelope(text: string): z.infer<typeof ENVELOPE_SHAPE> {
   const trimmed = text.trim();
-  if (!trimmed.startsWith('{')) refuse(trimmed ? 'restore.notABackup' : 'restore.emptyFile');
+  if (!trimmed) refuse('restore.emptyFile');
+  if (!trimmed.startsWith('{') || !trimmed.includes('"schemaVersion"')) refuse('restore.notABackup');
+  requireParsable(trimmed);
   let file: { schemaVersion?: unknown };
   try {
     file = JSON.parse(trimmed) as typeof file;
@@ -40,7 +43,7 @@ function openEnvelope(text: string): z.infer<typeof ENVELOPE_SHAPE> {
   }
   const version = file.schemaVersion;
   if (typeof version === 'number' && version > SCHEMA_VERSION) refuse('restore.newerSchema', { version });
-  if (version !== SCHEMA_VERSION) refuse('restore.notABackup');
+  if (version !== SCHEMA_VERSION) refuse(version === undefined ? 'restore.notABackup' : 'restore.badSchema');
   return at(
     () => '',
     () => parsed(ENVELOPE_SHAPE, file),

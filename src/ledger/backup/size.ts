@@ -1,5 +1,5 @@
-// Keeps a ledger small enough to be restored from its own backup. Deleted operations and long notes take room too.
-import { MAX_FILE_MEGABYTES } from '../limits';
+// Keeps backups to a size that a phone can restore.
+import { MAX_FILE_MEGABYTES, MAX_OPERATIONS } from '../limits';
 import { mapInSlices, type Pace } from '../pace';
 import type { Operation } from '../records';
 import { refuse } from '../refusal';
@@ -15,6 +15,7 @@ function mostBytes(operation: Operation): number {
   return JSON.stringify(operation).length + ',\n'.length + 2 * operation.note.replace(/[\0-\x7f]+/g, '').length;
 }
 
+/** For what adds operations in bulk. Deleted ones and long notes take room too. */
 export async function requireRestorable(operations: readonly Operation[], pace: Pace): Promise<void> {
   if (operations.length * MOST_BYTES_EACH <= ROOM) return;
   let bytes = 0;
@@ -22,4 +23,18 @@ export async function requireRestorable(operations: readonly Operation[], pace: 
     bytes += mostBytes(operation);
     if (bytes > ROOM) refuse('backup.outgrown', { max: MAX_FILE_MEGABYTES });
   });
+}
+
+function occurrences(text: string, pattern: RegExp): number {
+  let count = 0;
+  while (pattern.test(text)) count += 1;
+  return count;
+}
+
+/** Parsing takes several times a file's size, so one that plainly holds too much is refused by counting its keys. */
+export function requireParsable(text: string): void {
+  const movements = occurrences(text, /"accountId"\s*:/g);
+  if (movements <= MAX_OPERATIONS) return;
+  const deletedOrTemplates = occurrences(text, /"deleted"\s*:\s*true|"frequency"\s*:/g);
+  if (movements - deletedOrTemplates > MAX_OPERATIONS) refuse('problems.tooManyOperations', { max: MAX_OPERATIONS });
 }

@@ -24,7 +24,7 @@ test.each([
   ['mixed line ends and quotes', '"date","amount","account"\n"2027-01-25","-3.40","Cash"\r\n\r\n'],
   ['a delimiter after each row', short('2027-01-25;-3.40;Cash;')],
   ['the header twice', short('\ufeffdate;amount;account', '2027-01-25;-3.40;Cash')],
-  ...['(3.40)', '3.40-', '−3,40', '-€3.40', '-3,40 €', '€ (3.40)', 'EUR -3.40', "'-3.40"].map((cell) => [
+  ...['(3.40)', '3.40-', '－３．４０', '−3,40', '-€3.40', '-3,40 €', '€ (3.40)', 'EUR -3.40', "'-3.40"].map((cell) => [
     cell,
     short(`2027-01-25;${cell};Cash`),
   ]),
@@ -99,6 +99,8 @@ test.each([
   ['date', 'csv.emptyCell', ',expense,1,EUR,Cash,,,,'],
   ['type', 'csv.badType', '2027-01-25,constructor,1,EUR,Cash,,,,'],
   ['amount', 'problems.notANumber', '2027-01-25,expense,$1,EUR,Cash,,,,'],
+  ['amount', 'csv.exponent', '2027-01-25,expense,1.23457E+11,EUR,Cash,,,,'],
+  ['date', 'csv.badDate', 'Total,,3.40,,,,,,'],
   ['amount', 'problems.notAboveZero', '2027-01-25,expense,0,EUR,Cash,,,,'],
   ['amount', 'problems.tooManyDecimals', '2027-01-25,expense,1.234,EUR,Cash,,,,'],
   ['amount', 'problems.noDecimals', '2027-01-25,expense,12.5,JPY,Yen,,,,'],

@@ -42,9 +42,9 @@ export const csv = {
     },
   },
   ask: {
-    dayOrder: 'Which day is “%{cell}” in row %{row}?',
+    dayOrder: 'Row %{row}: which day is “%{cell}”?',
     orders: { dmy: 'Day first, in every row', mdy: 'Month first, in every row', ymd: 'Year first, in every row' },
-    decimalMark: 'How much is “%{cell}” in row %{row}?',
+    decimalMark: 'Row %{row}: how much is “%{cell}”?',
     marksDecimals: 'The mark stands before the decimals',
     marksThousands: 'The mark separates thousands',
     direction: 'Row %{row} has no type and no minus. What are such rows?',

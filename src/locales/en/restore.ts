@@ -20,6 +20,7 @@ export const restore = {
   notABackup: 'This file is not a backup of this app. A backup is a .json file with a schemaVersion.',
   cutOff: 'The backup is cut off or damaged: it is not complete JSON.',
   newerSchema: 'This file was made by a newer version of the app (schema %{version}). Update the app first.',
+  badSchema: 'The backup’s schemaVersion must be a whole number from 1, without quotes.',
   missingTable: 'The backup has no “%{name}” table.',
   oneReference: 'The backup must mark exactly one currency as the reference.',
   repeatedId: 'The id “%{id}” appears twice.',

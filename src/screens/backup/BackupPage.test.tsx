@@ -77,6 +77,6 @@ test('an import goes ahead only once the ledger before it is backed up', async (
   await importFile(text);
   await screen.findByText('1 operation imported');
   expect(currentLedger().operations.count).toBe(10);
-  const kept = filesIn('documents').find((uri) => uri.includes('-import'));
+  const kept = filesIn('documents').find((uri) => /-import.*\.json$/.test(uri));
   expect(JSON.parse(fakeFiles.get(kept)).tables.operations).toHaveLength(9);
 });

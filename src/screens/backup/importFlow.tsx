@@ -45,7 +45,7 @@ async function planAsking(file: CsvFile, choices: ImportChoices): Promise<Import
 }
 
 async function commit(plan: ImportPlan, pace: Pace): Promise<Receipt> {
-  await keepAutomaticBackup(plan.basis, 'import', stageOf(pace, 0, 0.5));
+  await keepAutomaticBackup(await store.whole(), 'import', stageOf(pace, 0, 0.5));
   // The last chance to cancel.
   await pace(0.5);
   return store.run(applyImport(plan));

@@ -41,7 +41,7 @@ function withReplacements(readings: readonly Reading[]): Reading[] {
  * By meter id: live readings, oldest first and one a day. Where a bill starts or ends, the value that it billed
  * stands, even if another phone has edited or deleted that reading meanwhile.
  */
-export const selectReadingsByMeter = createSelector(
+const selectReadingsByMeter = createSelector(
   [(tables: ReadingTables) => tables.readings, (tables: ReadingTables) => tables.bills],
   (readings, bills): ReadonlyMap<string, readonly Reading[]> => {
     const meters = new Map<string, Map<Day, Reading>>();

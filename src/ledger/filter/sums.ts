@@ -62,13 +62,15 @@ export function joinSums(parts: readonly Sums[]): Sums {
 
 /** Reading an amount and looking up its account and category cost more than adding it, so each is done once. */
 const readerOf = weakMapMemoize((tree: CategoryTree, accounts: ReadonlyMap<string, Account>) =>
-  perPage(({ live }) =>
-    live.map((operation) => {
-      const counted = countsAs(operation, tree);
-      const account = accounts.get(operation.accountId);
-      return counted && account && { kind: counted.kind, minor: counted.minor, code: account.currencyCode };
-    }),
-  ),
+  perPage(({ live }) => {
+    const counted = live.map((operation) => countsAs(operation, tree));
+    // Columns take less memory than an object a row, and are quicker to pick from.
+    return {
+      kinds: counted.map((each) => each?.kind),
+      minors: counted.map((each) => each?.minor),
+      codes: live.map(({ accountId }) => accounts.get(accountId)?.currencyCode),
+    };
+  }),
 );
 
 /** With a `book`, an amount carries the date of its rate, so that all under one rate add up as whole numbers. */
@@ -81,14 +83,16 @@ const adderOf = weakMapMemoize(
   ): Adder => {
     const [read, groupOf] = [readerOf(tree, accounts), GROUP_OF[grouping]];
     const addUp = (page: OperationPage, positions: readonly number[]): Groups => {
-      const amounts = read(page);
+      const { kinds, minors, codes } = read(page);
       const groups = new Map<string, RunningSums>();
       positions.forEach((at) => {
-        const operation = page.live[at] as Operation;
-        const amount = amounts[at];
-        const sums = sumsAt(groups, groupOf(operation, tree));
+        const sums = sumsAt(groups, groupOf(page.live[at] as Operation, tree));
+        const minor = minors[at];
+        const code = codes[at];
         sums.count += 1;
-        if (amount) addToPools(sums[amount.kind], amount, book && rateFor(book, amount.code, operation.date)?.date);
+        if (!minor || !code) return;
+        const day = book && rateFor(book, code, page.live[at]?.date)?.date;
+        addToPools(kinds[at] === 'income' ? sums.income : sums.expense, { minor, code }, day);
       });
       return groups;
     };

@@ -137,7 +137,7 @@ test('"Save and add another" keeps the date and account, and an earlier note fil
   await reach(page, 'note').fill('pha');
   await inspect(page, 'editor-suggestion');
   await tap(page, 'note-suggestion', 'save');
-  await expect(cards(page).filter({ hasText: /Health.*Corner pharmacy.*4\.00/ })).toHaveCount(2);
+  await expect(cards(page).filter({ hasText: /Health.*4\.00.*Corner pharmacy/ })).toHaveCount(2);
 });
 
 test('a transfer with a fee and a purchase in another currency are prefilled by rate, and undo takes both parts back', async ({

@@ -11,7 +11,7 @@ export interface Token extends Meaning {
 
 // A word such as "2nd" or "PS5", digits grouped by spaces, digits with their marks, a word, or a currency sign.
 const TOKEN =
-  /\d+(?:st|nd|rd|th)\b|[A-Za-z]+\d+(?![.,]?\d)|[1-9]\d{0,2}(?:\s\d{3})+(?!\d)(?:[.,]\d+)?|(?:(?<![\p{L}.])\.)?\d+(?:[.,:'’\u066b\u066c]\d+)*|[\p{L}\p{M}]+|\p{Sc}/gu;
+  /\d+(?:st|nd|rd|th)\b|[A-Za-z]{1,2}\d(?![.,]?\d)|[1-9]\d{0,2}(?:\s\d{3})+(?!\d)(?:[.,]\d+)?|(?:(?<![\p{L}.])\.)?\d+(?:[.,:'’\u066b\u066c]\d+)*|[\p{L}\p{M}]+|\p{Sc}/gu;
 
 function signMeaning(written: string): Meaning {
   if (/^\d{1,3}$/.test(written)) return { adds: Number(written) };

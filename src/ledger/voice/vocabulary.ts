@@ -47,7 +47,7 @@ const LISTS: Readonly<Record<string, () => Listed[]>> = {
     ['euro/euros', { currency: '€' }],
     ['pound/pounds/quid', { currency: '£' }],
     ['yen', { currency: '¥' }],
-    ['rupee/rupees', { currency: '₹' }],
+    ['rupee/rupees/rs', { currency: '₹' }],
     ['franc/francs', { currency: 'CHF' }],
   ],
   de: () => [

@@ -32,7 +32,7 @@ const AMOUNTS = {
       '۱۲٫۵',
     ],
     '12.05': ['twelve oh five', '12 05', 'twelve euros five', 'twelve point zero five', 'twelve dollars five cents'],
-    12: ['$12', '12€', 'Twelve bucks', '12 EUR', '12:00'],
+    12: ['$12', '12€', 'Twelve bucks', '12 EUR', 'EUR12', 'Rs12', '12:00'],
     '1.30': ['1:30', 'one thirty', 'a dollar thirty'],
     '29.99': ['twenty-nine ninety-nine'],
     '0.50': ['fifty cents', '50p', '50¢', '$.50'],

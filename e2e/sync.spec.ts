@@ -175,3 +175,14 @@ test('a first launch says when the account holds no ledger, and offers its backu
   await tap(b, `menu-${google.files[0].id}`, 'confirm');
   await expect(card(b, 'market')).toContainText('€30.00');
 });
+
+test('a CSV export signs in and becomes a normal file in My Drive', async ({ phone: page, google }) => {
+  await openWith(page, LEDGER);
+  await openSyncPage(page);
+  await tap(page, 'export-csv-drive');
+  await expect(reach(page, 'toast')).toContainText('saved to My Drive');
+  await expect(reach(page, 'drive-sign-out')).toBeVisible();
+  expect(google.files.map(({ parents, text }) => [parents, text.split('\r\n')[1]])).toEqual([
+    [undefined, '2027-03-15,expense,30.00,EUR,Cash,,,,'],
+  ]);
+});

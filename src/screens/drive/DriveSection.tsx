@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Group } from '../../components/Group';
 import { Notice } from '../../components/Notice';
 import { reportingFailure } from '../../components/overlay/ask';
 import { Row } from '../../components/Row';
 import { KEPT_ON_DRIVE } from '../../services/drive/backups';
-import { driveConfigured, isSignedIn } from '../../services/drive/session';
+import { driveConfigured, driveSession, isSignedIn } from '../../services/drive/session';
 import { t } from '../../services/texts';
 import { restoreFromDrive, signIn, signOut, syncNow, uploadBackup } from './driveFlows';
 import { useSyncStatus } from './useSyncStatus';
@@ -12,11 +13,8 @@ import { useSyncStatus } from './useSyncStatus';
 /** Drive's part of the Backup & sync page. */
 export function DriveSection(): ReactNode {
   const status = useSyncStatus();
-  const [signedIn, setSignedIn] = useState<boolean>();
-  useEffect(() => void isSignedIn().then(setSignedIn), []);
-  // Any of the flows may sign in, or find that the sign-in has expired.
-  const running = (flow: () => Promise<void>) => (): void =>
-    void reportingFailure(flow).then(isSignedIn).then(setSignedIn);
+  const { signedIn } = useStore(driveSession);
+  useEffect(() => void isSignedIn(), []);
 
   return (
     <>
@@ -25,7 +23,7 @@ export function DriveSection(): ReactNode {
           icon="sync-outline"
           label={t('drive.syncNow')}
           detail={status}
-          onPress={running(syncNow)}
+          onPress={() => reportingFailure(syncNow)}
           testID="sync-now"
         />
         {driveConfigured && signedIn === false && (
@@ -33,7 +31,7 @@ export function DriveSection(): ReactNode {
             icon="log-in-outline"
             label={t('drive.signIn')}
             detail={t('drive.signInHint')}
-            onPress={running(signIn)}
+            onPress={() => reportingFailure(signIn)}
             testID="drive-sign-in"
           />
         )}
@@ -42,7 +40,7 @@ export function DriveSection(): ReactNode {
             icon="cloud-upload-outline"
             label={t('drive.upload')}
             detail={t('drive.uploadHint', { max: KEPT_ON_DRIVE })}
-            onPress={running(uploadBackup)}
+            onPress={() => reportingFailure(uploadBackup)}
             testID="drive-upload"
           />
         )}
@@ -50,12 +48,17 @@ export function DriveSection(): ReactNode {
           <Row
             icon="cloud-download-outline"
             label={t('drive.download')}
-            onPress={running(restoreFromDrive)}
+            onPress={() => reportingFailure(restoreFromDrive)}
             testID="drive-download"
           />
         )}
         {signedIn && (
-          <Row icon="log-out-outline" label={t('drive.signOut')} onPress={running(signOut)} testID="drive-sign-out" />
+          <Row
+            icon="log-out-outline"
+            label={t('drive.signOut')}
+            onPress={() => reportingFailure(signOut)}
+            testID="drive-sign-out"
+          />
         )}
       </Group>
       {!driveConfigured && <Notice text={t('drive.notConfigured')} testID="drive-not-configured" />}

@@ -1,6 +1,7 @@
 // Signing in to Google Drive and out of it.
 import { refreshAsync } from 'expo-auth-session';
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 import { refuse } from '../../ledger/refusal';
 import { DeviceValue } from '../../storage/deviceValue';
 import { repository } from '../device/repository';
@@ -26,13 +27,19 @@ async function keptGrant(): Promise<Grant | undefined> {
   }
 }
 
+/** For screens. It is undefined until `isSignedIn` has looked. */
+export const driveSession = createStore<{ signedIn?: boolean }>(() => ({}));
+
 export async function isSignedIn(): Promise<boolean> {
-  return (await keptGrant()) !== undefined;
+  const signedIn = (await keptGrant()) !== undefined;
+  driveSession.setState({ signedIn });
+  return signedIn;
 }
 
 /** Forgets this device's tokens. Revoking them would sign out every phone. */
 export async function signOutOfDrive(): Promise<void> {
   await signedInHere.update(() => false);
+  driveSession.setState({ signedIn: false });
   await vault.clear();
 }
 
@@ -58,5 +65,6 @@ export async function signInToDrive(space: NewFile['space']): Promise<Tokens> {
   if (!grant.scopes.includes(SCOPES[space])) refuse('drive.unticked');
   await vault.write(JSON.stringify(grant));
   await signedInHere.update(() => true);
+  driveSession.setState({ signedIn: true });
   return tokens;
 }

@@ -1,13 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { changeFilter } from '../../hooks/useFilter';
 import { dayAt } from '../../ledger/days';
 import { EVERY_KIND } from '../../ledger/testing/everyKind';
 import { launch } from '../../navigation/testing/launch';
 import { Directory, fakeFiles, File } from '../../services/files/testing/fakeFileSystem';
 import { currentLedger } from '../../services/store';
+import { sendCsvToDrive } from '../drive/csvToDrive';
 
+jest.mock('../drive/csvToDrive', () => ({ driveConfigured: true, sendCsvToDrive: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -79,4 +82,12 @@ test('an import goes ahead only once the ledger before it is backed up', async (
   expect(currentLedger().operations.count).toBe(10);
   const kept = filesIn('documents').find((uri) => /-import.*\.json$/.test(uri));
   expect(JSON.parse(fakeFiles.get(kept)).tables.operations).toHaveLength(9);
+});
+
+test('with a filter set, the user chooses what goes to Drive', async () => {
+  await act(() => changeFilter({ search: 'lamp' }));
+  await press('export-csv-drive', 'menu-filtered');
+  await waitFor(() => expect(sendCsvToDrive).toHaveBeenCalled());
+  const [, text] = sendCsvToDrive.mock.lastCall;
+  expect(text.split('\r\n').slice(1)).toEqual(['2027-03-08,expense,120.00,EUR,Bank,Home,,,Lamp', '']);
 });

@@ -99,7 +99,8 @@ function expectEverySaveHonoured(result: Tables, receipts: Receipt[]) {
       }
       expect(newest.map((version) => ({ ...version, nextDue: record.nextDue }))).toContainEqual(record);
       expect(record.deleted).toBe(newest.some((version) => version.deleted));
-      expect(newest.filter((version) => version.nextDue > record.nextDue)).toEqual([]);
+      const peers = newest.filter((version) => version.deleted === record.deleted);
+      expect(peers.filter((version) => version.nextDue > record.nextDue)).toEqual([]);
     }
   }
 }

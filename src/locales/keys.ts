@@ -14,3 +14,16 @@ type Paths<T> = {
 export type TextKey = Paths<typeof en>;
 
 export type TextParams = Readonly<Record<string, string | number>>;
+
+/** The English shape, with the plural forms of another language. */
+type Translated<T, Form extends string> = {
+  [Key in keyof T]: T[Key] extends string
+    ? string
+    : T[Key] extends Plural
+      ? Record<Form, string>
+      : Translated<T[Key], Form>;
+};
+
+export type German = Translated<typeof en, 'one' | 'other'>;
+
+export type Russian = Translated<typeof en, 'one' | 'few' | 'many' | 'other'>;

@@ -6,17 +6,22 @@ import type { DecimalText } from '../ledger/money/fraction';
 import type { CurrencyCode } from '../ledger/money/iso4217';
 import { layOutNumber, type NumberStyle } from '../ledger/money/layout';
 import type { Stamp } from '../ledger/records';
+import { isLanguage, type Language } from '../locales';
 
-const [locale] = getLocales();
-const tag = locale.languageTag;
+const locales = getLocales();
+const [locale] = locales;
 
-export const preferredLanguages: readonly string[] = getLocales().flatMap((each) => each.languageCode ?? []);
+/** Of the texts: the first of the device's languages that the app speaks. */
+export const language: Language = locales.map((each) => each.languageCode).find(isLanguage) ?? 'en';
+
+/** Dates stand inside the texts, so they share their language. British English puts the day first, as most do. */
+const dateTag = locales.find((each) => each.languageCode === language)?.languageTag ?? 'en-GB';
 
 /** A browser names only its region. */
 export const deviceCurrency: CurrencyCode | undefined =
   locale.currencyCode ?? countryToCurrency[locale.regionCode as Countries];
 
-const sample = new Intl.NumberFormat(tag, { style: 'currency', currency: 'EUR' }).format(1234567);
+const sample = new Intl.NumberFormat(locale.languageTag, { style: 'currency', currency: 'EUR' }).format(1234567);
 const decimalMark = locale.decimalSeparator === ',' ? ',' : '.';
 
 export const numberStyle: NumberStyle = {
@@ -33,7 +38,7 @@ export function showNumber(number: DecimalText | number): string {
 /** Builds its formatter on first use, since that is slow on Hermes. */
 function dateWriter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
   let formatter: Intl.DateTimeFormat | undefined;
-  return (date) => (formatter ??= new Intl.DateTimeFormat(tag, { ...options, calendar: 'gregory' })).format(date);
+  return (date) => (formatter ??= new Intl.DateTimeFormat(dateTag, { ...options, calendar: 'gregory' })).format(date);
 }
 
 /** In UTC both ways: a cached formatter keeps the zone it was built in, which a journey would make wrong. */

@@ -1,16 +1,16 @@
 // The app's texts in the device's language, and errors put into words.
-import { I18n } from 'i18n-js';
+import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
+import { de, en, ru } from 'make-plural';
 import { Refusal, type Problem } from '../ledger/refusal';
-import { en } from '../locales/en';
+import { translations } from '../locales';
 import type { TextKey, TextParams } from '../locales/keys';
-import { preferredLanguages, showNumber } from './locale';
+import { language, showNumber } from './locale';
 
-const translations = { en };
+const PLURAL_RULES = { de, en, ru };
 
-const i18n = new I18n(translations, {
-  locale: preferredLanguages.find((language) => language in translations) ?? 'en',
-  enableFallback: true,
-});
+const i18n = new I18n(translations, { locale: language });
+
+i18n.pluralization.register(language, pluralizerFrom({ pluralizer: PLURAL_RULES[language] }));
 
 // In one pass, so that a name which holds `%{…}` or `$&` stays text. Numbers get the device's grouping.
 i18n.interpolate = (_, message, params) =>

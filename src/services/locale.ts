@@ -1,6 +1,7 @@
 // The device's language and its way of writing numbers and dates.
 import countryToCurrency, { type Countries } from 'country-to-currency';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import type { Day, Month } from '../ledger/days';
 import type { DecimalText } from '../ledger/money/fraction';
 import type { CurrencyCode } from '../ledger/money/iso4217';
@@ -14,7 +15,9 @@ const [locale] = locales;
 /** Of the texts: the first of the device's languages that the app speaks. */
 export const language: Language = locales.map((each) => each.languageCode).find(isLanguage) ?? 'en';
 
-/** Dates stand inside the texts, so they share their language. British English puts the day first, as most do. */
+if (Platform.OS === 'web') document.documentElement.lang = language;
+
+/** Dates stand inside the texts, so they share their language. The fallback puts the day first, as most do. */
 const dateTag = locales.find((each) => each.languageCode === language)?.languageTag ?? 'en-GB';
 
 /** A browser names only its region. */
@@ -62,8 +65,9 @@ export function showDay(day: Day, form: keyof typeof DAY_WRITERS = 'full'): stri
   return DAY_WRITERS[form](day);
 }
 
+/** It stands alone, so it takes a capital also in a language that writes months without one. */
 export function showMonth(month: Month, form: keyof typeof MONTH_WRITERS = 'full'): string {
-  return MONTH_WRITERS[form](`${month}-01`);
+  return MONTH_WRITERS[form](`${month}-01`).replace(/^./, (first) => first.toUpperCase());
 }
 
 export function showStamp(stamp: Stamp): string {

@@ -20,7 +20,7 @@ export const categories: German['categories'] = {
   saved: 'Kategorie gespeichert',
   deleted: '„%{name}“ gelöscht',
   inUse:
-    '„%{name}“ hat Buchungen, Vorlagen oder Unterkategorien und lässt sich nicht löschen. Führen Sie die Kategorie mit einer anderen zusammen.',
+    '„%{name}“ hat Buchungen, Vorlagen oder Unterkategorien und lässt sich nicht löschen. Vereinen Sie die Kategorie mit einer anderen.',
   merge: 'Vereinen',
   mergeAway: 'Mit anderer Kategorie vereinen',
   mergeTitle: '„%{name}“ vereinen',
@@ -34,11 +34,11 @@ export const categories: German['categories'] = {
     '„%{source}“ verschwindet aus der Liste. Die Buchungen und Vorlagen zählen dann zu „%{target}“. Die Unterkategorien ziehen mit um, gleichnamige werden vereint.',
   merged: '„%{source}“ mit „%{target}“ vereint',
   common: {
-    groceries: 'Lebensmittel',
+    groceries: 'Einkäufe',
     eatingOut: 'Restaurant',
     transport: 'Mobilität',
     home: 'Wohnen',
-    utilities: 'Nebenkosten',
+    utilities: 'Versorger',
     health: 'Gesundheit',
     shopping: 'Shopping',
     leisure: 'Freizeit',

@@ -28,10 +28,10 @@ export const editor: German['editor'] = {
   priceCurrency: 'Währung des Preises',
   addFee: 'Mit Gebühr',
   removeFee: 'Ohne Gebühr',
-  copy: 'Kopieren',
+  copy: 'Kopie',
   refund: 'Erstattung',
   adjustment: 'Eine Saldokorrektur. Berichte lassen sie aus.',
-  saveAndNext: 'Speichern und weiter',
+  saveAndNext: 'Speichern und\u00a0weiter',
   keys: {
     point: 'Dezimalzeichen',
     erase: 'Löschen',

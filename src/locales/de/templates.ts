@@ -33,10 +33,7 @@ export const templates: German['templates'] = {
   catchUpBody: 'Diese Vorlage ist seit %{date} fällig. Für weniger Buchungen wählen Sie einen späteren Start.',
   catchUp: 'Speichern und buchen',
   saved: 'Vorlage gespeichert',
-  savedAndPosted: {
-    one: 'Vorlage gespeichert und %{count} Buchung angelegt',
-    other: 'Vorlage gespeichert und %{count} Buchungen angelegt',
-  },
+  savedAndPosted: { one: 'Gespeichert und %{count}-mal gebucht', other: 'Gespeichert und %{count}-mal gebucht' },
   deleted: 'Vorlage gelöscht. Die Buchungen bleiben.',
   confirm: 'Bestätigen',
   skip: 'Auslassen',

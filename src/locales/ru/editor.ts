@@ -28,10 +28,10 @@ export const editor: Russian['editor'] = {
   priceCurrency: 'Валюта цены',
   addFee: 'С комиссией',
   removeFee: 'Без комиссии',
-  copy: 'Копировать',
+  copy: 'Копия',
   refund: 'Возврат',
   adjustment: 'Корректировка остатка. В отчёты не входит.',
-  saveAndNext: 'Сохранить и ещё',
+  saveAndNext: 'Сохранить и\u00a0дальше',
   keys: {
     point: 'Десятичный разделитель',
     erase: 'Стереть',

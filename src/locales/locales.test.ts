@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as ts from 'typescript';
 import { translations } from '.';
@@ -35,6 +35,18 @@ describe.each(Object.keys(translations))('%s', (language) => {
     });
     expect(wrong).toEqual([]);
   });
+});
+
+test('the phone builds declare every language, each with its reasons for the iOS permissions', () => {
+  const { plugins, locales } = JSON.parse(readFileSync('app.json', 'utf8')).expo;
+  const options = Object.fromEntries(plugins.filter(Array.isArray));
+  const languages = Object.keys(translations);
+  expect(options['expo-localization'].supportedLocales).toEqual(languages);
+  expect(locales.en.ios).toEqual({
+    NSMicrophoneUsageDescription: options['expo-speech-recognition'].microphonePermission,
+    NSSpeechRecognitionUsageDescription: options['expo-speech-recognition'].speechRecognitionPermission,
+  });
+  for (const language of languages) expect(Object.keys(locales[language].ios)).toEqual(Object.keys(locales.en.ios));
 });
 
 test('the code uses every English text', () => {

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useEndClearance } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
@@ -12,6 +12,7 @@ import { DayHeading } from './DayHeading';
 import { ListTop } from './ListTop';
 import { NothingListed } from './NothingListed';
 import { OperationCard } from './OperationCard';
+import { useLagging } from './useLagging';
 import { useLastAdded } from './useLastAdded';
 import type { Selection } from './useSelection';
 
@@ -26,7 +27,7 @@ const typeOf = (row: DayRow): string => typeof row;
 /** The matching operations by day. */
 export function OperationList({ selection: { ids, toggle } }: { selection: Selection }): ReactNode {
   // Typing stays ahead of the search.
-  const filter = useDeferredValue(useFilter());
+  const filter = useLagging(useFilter());
   const [grown, setGrown] = useState({ filter, limit: STEP });
   if (grown.filter !== filter) setGrown({ filter, limit: STEP });
   const { rows, next } = useScreenLedger((ledger) => selectDayRows(ledger, filter, grown.limit));

@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AccessibilityInfo, AppState, BackHandler, Keyboard, Platform } from 'react-native';
@@ -15,20 +16,16 @@ import { PASSWORD, protect, resetPhone } from '../services/lock/testing/phone';
 import { currentLedger, device, store } from '../services/store';
 import { sendLink } from './testing/fakeLinks';
 import { launch } from './testing/launch';
+import { listenersOf } from './testing/listeners';
 
 jest.mock('../services/files/pickText');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { dismiss: jest.fn(() => Promise.reject(new Error('stopped'))) },
+}));
 
 const cash = tablesWith({ accounts: [account('Cash', 'EUR', '100.00')] });
 const hidePreview = Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync;
 
-function listenersOf(emitter) {
-  const listeners = new Set();
-  jest.spyOn(emitter, 'addEventListener').mockImplementation((_, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return listeners;
-}
 const appState = listenersOf(AppState);
 const backKey = listenersOf(BackHandler);
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
@@ -120,6 +117,21 @@ describe('on return', () => {
     await leaveFor(-3600);
     expect(screen.getByTestId('lock')).toBeVisible();
   });
+
+  if (Platform.OS === 'android') {
+    test('the pickers’ own windows close as the app leaves, and again as it locks', async () => {
+      const pickers = () => screen.container.queryAll(({ type }) => /Picker/.test(type));
+      await press('add-operation');
+      await become('background');
+      expect(pickers()).toEqual([]);
+      expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledTimes(1);
+      await leaveFor(60);
+      expect(pickers()).toEqual([]);
+      expect(DateTimePickerAndroid.dismiss).toHaveBeenNthCalledWith(2, 'date');
+      await enterPassword();
+      expect(pickers()).not.toEqual([]);
+    });
+  }
 
   test('after a minute the lock covers an open sheet, keeps the back key from it, and gives it back as typed', async () => {
     for (const testId of ['add-operation', 'key-3', 'key-0']) await press(testId);

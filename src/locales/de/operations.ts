@@ -52,6 +52,7 @@ export const operations: German['operations'] = {
     empty: 'Nichts gelöscht',
     emptyHint: 'Gelöschte Buchungen bleiben hier, falls Sie sie zurückholen möchten.',
     deletedAt: 'Gelöscht am %{time}',
+    withdrawn: 'Gebucht, nachdem ihre Vorlage gestoppt wurde',
     restore: 'Zurückholen',
     restoreAll: { one: '%{count} zurückholen', other: 'Alle %{count} zurückholen' },
     restored: { one: '%{count} Buchung zurückgeholt', other: '%{count} Buchungen zurückgeholt' },

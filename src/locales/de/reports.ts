@@ -40,7 +40,6 @@ export const reports: German['reports'] = {
     period: 'Zeitraum',
     used: 'Verbrauch',
     perDay: 'Pro Tag',
-    quantity: '%{number}\u00a0%{unit}',
     unfiltered: 'Für Zähler gilt nur der Zeitraum des Filters.',
     backwards: 'Ein Stand unter dem vorigen zählt als kein Verbrauch. Prüfen Sie unter „Zähler“: %{days}.',
     empty: 'Noch kein Verbrauch',

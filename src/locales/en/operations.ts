@@ -50,6 +50,7 @@ export const operations = {
     empty: 'Nothing has been deleted',
     emptyHint: 'An operation that you delete waits here, in case you want it back.',
     deletedAt: 'Deleted %{time}',
+    withdrawn: 'Posted after their template was stopped',
     restore: 'Restore',
     restoreAll: { one: 'Restore %{count}', other: 'Restore all %{count}' },
     restored: { one: '%{count} operation restored', other: '%{count} operations restored' },

@@ -38,7 +38,6 @@ export const reports = {
     period: 'Period',
     used: 'Used',
     perDay: 'Per day',
-    quantity: '%{number}\u00a0%{unit}',
     unfiltered: 'Only the dates of the filter apply to meters.',
     backwards: 'A reading below the one before it counts as nothing used. Check these under Utilities: %{days}.',
     empty: 'No consumption yet',

@@ -72,6 +72,7 @@ export const operations: Russian['operations'] = {
     empty: 'Корзина пуста',
     emptyHint: 'Удалённые операции хранятся здесь, чтобы их можно было вернуть.',
     deletedAt: 'Удалено %{time}',
+    withdrawn: 'Проведены после остановки их шаблона',
     restore: 'Вернуть',
     restoreAll: {
       one: 'Вернуть %{count}',

@@ -40,7 +40,6 @@ export const reports: Russian['reports'] = {
     period: 'Период',
     used: 'Расход',
     perDay: 'В день',
-    quantity: '%{number}\u00a0%{unit}',
     unfiltered: 'К счётчикам применяются только даты фильтра.',
     backwards:
       'Если показание меньше предыдущего, расход считается нулевым. Проверьте эти даты (%{days}) в разделе «ЖКХ».',

@@ -8,11 +8,18 @@ import { Spinner } from '../../components/Spinner';
 import { useScreenLedger } from '../../hooks/useScreenLedger';
 import { restoreOperations, selectDeletions } from '../../ledger/recentlyDeleted';
 import type { Operation } from '../../ledger/records';
+import { RANKS } from '../../ledger/templates/occurrence';
 import { showStamp } from '../../services/locale';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
 import { DeletedCard } from './DeletedCard';
 import { ListHeading } from './ListHeading';
+
+function headingOf(at: string): string {
+  return at === RANKS.withdrawn
+    ? t('operations.bin.withdrawn')
+    : t('operations.bin.deletedAt', { time: showStamp(at) });
+}
 
 /** Deleted operations, the latest deletion first, each a tap from coming back. */
 export function RecentlyDeletedPage(): ReactNode {
@@ -37,7 +44,7 @@ export function RecentlyDeletedPage(): ReactNode {
         getItemType={(row) => ('at' in row ? 'heading' : 'card')}
         renderItem={({ item }) =>
           'at' in item ? (
-            <ListHeading text={t('operations.bin.deletedAt', { time: showStamp(item.at) })}>
+            <ListHeading text={headingOf(item.at)}>
               {item.operations.length > 1 && (
                 <Button
                   look="plain"

@@ -9,10 +9,11 @@ import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { showDay } from '../../services/locale';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
+import { showPeriod, showQuantity } from '../utilities/figures';
 import { ChartCard } from './ChartCard';
 import { FiguresCard } from './FiguresCard';
 import { FigureTable } from './FigureTable';
-import { meterChart, meterCsv, meterTable, quantityText, spanText } from './meterPresentation';
+import { meterChart, meterCsv, meterTable } from './meterPresentation';
 import { NothingToReport } from './NothingToReport';
 import type { ReportViewProps } from './reportView';
 import { TableHeading } from './TableHeading';
@@ -52,16 +53,16 @@ export function MetersView({ ledger, scope }: ReportViewProps): ReactNode {
             id: 'used',
             icon: 'speedometer-outline',
             label: t('reports.meters.used'),
-            text: quantityText(total.used, meter),
+            text: showQuantity(total.used, meter.unit),
           },
           {
             id: 'per-day',
             icon: 'today-outline',
             label: t('reports.meters.perDay'),
-            text: quantityText(total.perDay, meter),
+            text: showQuantity(total.perDay, meter.unit),
           },
         ]}
-        footnote={spanText(total)}
+        footnote={showPeriod(total.from, total.to)}
       />
       {backwards.length > 0 && (
         <Notice

@@ -92,7 +92,7 @@ const useStyles = themed((colors) => ({
   disc: { width: SIZE.touch, alignItems: 'flex-end' },
   lines: { flex: 1, gap: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   atEnd: { marginStart: 'auto' },
   track: { width: '74%', borderRadius: RADIUS.round, backgroundColor: colors.page, overflow: 'hidden' },
   bar: { height: SPACE.s, minWidth: SPACE.xs, borderRadius: RADIUS.round },

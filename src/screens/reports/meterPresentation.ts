@@ -1,22 +1,13 @@
 // One meter's consumption as a chart, a table and a file.
 import type { ChartData } from '../../components/chart/series';
 import type { CsvRow } from '../../ledger/csv/write';
-import type { DecimalText } from '../../ledger/money/fraction';
 import type { Meter } from '../../ledger/records';
 import type { MeterReport, Usage } from '../../ledger/reports/byMeter';
 import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { showDay, showNumber } from '../../services/locale';
 import { t } from '../../services/texts';
+import { showPeriod, showQuantity } from '../utilities/figures';
 import { withUnit, type Table } from './presentation';
-
-export function quantityText(number: DecimalText, { unit }: Meter): string {
-  return t('reports.meters.quantity', { number: showNumber(number), unit: UNIT_TEXT[unit] });
-}
-
-export function spanText({ from, to }: Usage): string {
-  const inOneYear = from.slice(0, 4) === to.slice(0, 4);
-  return t('operations.filter.between', { from: showDay(from, inOneYear ? 'short' : 'full'), to: showDay(to) });
-}
 
 function headingsOf({ unit }: Meter): string[] {
   return [t('reports.meters.used'), t('reports.meters.perDay')].map((heading) => withUnit(heading, UNIT_TEXT[unit]));
@@ -29,7 +20,7 @@ export function meterChart({ meter, rows }: MeterReport, color: string): ChartDa
     showStep: showDay,
     spacedByDate: true,
     fromZero: true,
-    series: [{ id: meter.id, name: meter.name, color, values, showValue: (value) => quantityText(value, meter) }],
+    series: [{ id: meter.id, name: meter.name, color, values, showValue: (value) => showQuantity(value, meter.unit) }],
   };
 }
 
@@ -39,7 +30,11 @@ export function meterTable({ meter, rows }: MeterReport): Table {
     length: rows.length,
     rowAt: (at) => {
       const row = rows[at] as Usage;
-      return { id: row.to, label: spanText(row), figures: [showNumber(row.used), showNumber(row.perDay)] };
+      return {
+        id: row.to,
+        label: showPeriod(row.from, row.to),
+        figures: [showNumber(row.used), showNumber(row.perDay)],
+      };
     },
   };
 }

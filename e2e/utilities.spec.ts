@@ -62,6 +62,7 @@ test('a new user gets from the empty tab to a first bill, adding what is missing
   await save(page, { 'reading-value': '100', 'reading-date': '2027-02-01' });
   await tap(page, 'bill-add-reading');
   await save(page, { 'reading-value': '112,5' });
+  await expect(reach(page, 'undo')).toBeVisible();
   await expect(reach(page, 'bill-add-tariff')).toBeVisible();
   await tap(page, 'form-save');
   await expect(reach(page, 'error')).toContainText('No tariff for this region and utility');
@@ -117,6 +118,10 @@ test('readings are listed by period, edited and deleted, and a date takes only o
   await openFlat(page, phone.tables);
   await tap(page, 'open-readings');
   await inspect(page, 'readings');
+  await reach(page, 'period-to').fill('2027-02-01');
+  await reach(page, 'period-from').fill('2027-03-01');
+  await expect(reach(page, 'error')).toHaveText('The start is after the end. Change either date.');
+  await expect(reach(page, 'period-to')).toHaveValue('2027-02-01');
   await tap(page, 'period-thisMonth', 'reading-power-2027-03-10');
   await save(page, { 'reading-date': '2027-01-31' });
   await expect(reach(page, 'error')).toHaveText('This meter already has a reading on that date.');

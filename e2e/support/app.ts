@@ -67,8 +67,23 @@ export async function touch(target: Locator, { dx = 0, holdMs = 0 }) {
   await browser.detach();
 }
 
-/** Checks the screen with axe in light and dark. With SHOTS set to a folder, it also saves a picture of each. */
+const ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider', 'menuitem'];
+const CONTROLS = ['button', 'input', 'select', 'textarea', ...ROLES.map((role) => `[role="${role}"]`)].join();
+
+/** By their size in the layout, since a pressed control is drawn smaller. */
+function controlsTooSmall(page: Page) {
+  return page
+    .locator(`:is(${CONTROLS}):visible:not([aria-hidden="true"], [aria-hidden="true"] *)`)
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(({ ariaLabel, offsetWidth, offsetHeight }) => `${ariaLabel}: ${offsetWidth} by ${offsetHeight}`),
+    );
+}
+
+/** Checks the size of every control, then runs axe in dark and light. With SHOTS set to a folder, it saves pictures. */
 export async function inspect(page: Page, name: string) {
+  expect.soft(await controlsTooSmall(page), `${name}, controls under 44 by 44`).toEqual([]);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(250);

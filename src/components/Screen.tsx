@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function useEndClearance(tab: boolean): number {
-  return useSafeAreaInsets().bottom + (tab ? SIZE.tabClearance : SPACE.xxl);
+  return useSafeAreaInsets().bottom + (tab ? SIZE.tabClearance : SIZE.pageClearance);
 }
 
 export function Screen({ title, tab = false, actions, scrolls = true, children }: Props): ReactNode {

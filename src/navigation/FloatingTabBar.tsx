@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { liftToast } from '../components/overlay/Toast';
 import { themed } from '../context/Palette';
 import type { TabRoutes } from '../screens/routes';
 import { nudge } from '../services/haptics';
@@ -10,6 +12,7 @@ import { TabButton } from './TabButton';
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  useFocusEffect(liftToast);
   return (
     <View style={[styles.dock, { bottom: insets.bottom + SPACE.m }]}>
       <AddButton />

@@ -11,6 +11,11 @@ describe.each([
     }
   });
 
+  test('a toast stands out from the cards, and reads', () => {
+    for (const other of [colors.card, colors.onFill])
+      expect(colord(colors.toast).contrast(other)).toBeGreaterThanOrEqual(4.5);
+  });
+
   test('any picked colour gives a visible icon and a readable tick', () => {
     for (const color of [...Object.values(SWATCHES), '#000', '#fff']) {
       expect(colord(readableShade(colors, color)).contrast(colors.card)).toBeGreaterThanOrEqual(3);

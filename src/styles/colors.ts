@@ -23,6 +23,7 @@ export interface Colors {
   readonly danger: string;
   readonly warning: string;
   readonly transfer: string;
+  readonly toast: string;
   /** Text on a fill of any of the colours above. */
   readonly onFill: string;
   readonly addGradient: readonly [string, string];
@@ -47,6 +48,7 @@ export const LIGHT: Colors = {
   danger: '#D81A0C',
   warning: '#9E5E00',
   transfer: '#0A70C0',
+  toast: '#232323',
   onFill: '#FFFFFF',
   addGradient: ['#4287F5', '#0D64EF'],
   shadow: '0 8px 16px rgba(0, 0, 0, 0.12)',
@@ -67,6 +69,7 @@ export const DARK: Colors = {
   danger: '#F66055',
   warning: '#FF9800',
   transfer: '#2196F3',
+  toast: '#E0E0E0',
   onFill: '#1A1A1A',
   addGradient: ['#FF8C00', '#FF6800'],
   shadow: '0 8px 16px rgba(0, 0, 0, 0.35)',

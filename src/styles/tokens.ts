@@ -12,6 +12,8 @@ export const SIZE = {
   column: 480,
   /** What a tab's list leaves free at its end, above the bottom inset, to scroll clear of the tab bar and add button. */
   tabClearance: 176,
+  /** The same for a page, to scroll clear of a toast. */
+  pageClearance: 80,
 } as const;
 
 /** K2D lacks Cyrillic and most Greek, so what users type never takes the `figure` variants. */
@@ -30,5 +32,8 @@ export const TYPE = {
   figureTotal: { fontSize: 24, fontFamily: 'K2D_600SemiBold' },
   figureHero: { fontSize: 32, fontFamily: 'K2D_600SemiBold' },
 } as const;
+
+/** The width of an amount's digits and separators, on average, as a share of the font size. */
+export const FIGURE_WIDTH = 0.58;
 
 export type TextVariant = keyof typeof TYPE;

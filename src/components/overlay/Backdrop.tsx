@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../context/Palette';
 import { useBackKey } from '../../hooks/useBackKey';
 import { SPACE } from '../../styles/tokens';
+import { useToastRoom } from './Toast';
 
 interface Props {
   label: string;
@@ -16,17 +17,19 @@ interface Props {
 
 const RISE = 32;
 
-/** What sheets and dialogs share: the scrim, the rise, room for the keyboard, and closing by the back button. */
+/** What sheets and dialogs share: the scrim, the rise, room for the toast, and closing by the back button. */
 export function Backdrop({ label, position, onDismiss, style, children }: Props): ReactNode {
   const styles = useStyles();
-  const marginTop = useSafeAreaInsets().top + SPACE.s;
+  const marginTop = useSafeAreaInsets().top + SPACE.s + useToastRoom();
+  // The scrim goes on behind the keyboard.
+  const { height } = useWindowDimensions();
   useBackKey(onDismiss);
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withTiming(0, { duration: 140 })), [offset]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: position }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+    <View style={[styles.room, { justifyContent: position }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onDismiss()} style={[styles.scrim, { height }]} />
       <Animated.View
         role="dialog"
         aria-label={label}
@@ -35,11 +38,12 @@ export function Backdrop({ label, position, onDismiss, style, children }: Props)
       >
         {children}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim, overflow: 'hidden' },
+  room: { flex: 1 },
+  scrim: { position: 'absolute', top: 0, width: '100%', minHeight: '100%', backgroundColor: colors.scrim },
   surface: { flexShrink: 1, backgroundColor: colors.panel },
 }));

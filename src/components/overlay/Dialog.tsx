@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../styles/tokens';
+import { FormScroll } from '../form/FormScroll';
 import { Words } from '../Words';
 import { Backdrop } from './Backdrop';
 
@@ -14,12 +15,12 @@ interface Props {
 export function Dialog({ title, onDismiss, footer, children }: Props): ReactNode {
   return (
     <Backdrop label={title} position="center" onDismiss={onDismiss} style={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <FormScroll contentContainerStyle={styles.body}>
         <Words variant="heading" role="heading">
           {title}
         </Words>
         {typeof children === 'string' ? <Words tone="muted">{children}</Words> : children}
-      </ScrollView>
+      </FormScroll>
       {footer}
     </Backdrop>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { AfterUnlock } from './AfterUnlock';
 import { Covered } from './Covered';
 import { useOverlays, type Layer } from './stack';
@@ -10,12 +11,22 @@ export function OverlayHost({ layer, children }: { layer: Layer; children: React
   return (
     <>
       <Covered covered={overlays.length > 0}>{children}</Covered>
-      {overlays.map(({ key, content }, at) => (
-        <Covered key={key} covered={at < overlays.length - 1}>
-          {layer === 'app' ? <AfterUnlock>{content}</AfterUnlock> : content}
-        </Covered>
-      ))}
+      {/* Always mounted: it learns of the keyboard only by events, and Android sends none while the keyboard stays up. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, overlays.length > 0 ? styles.open : styles.idle]}
+      >
+        <View style={styles.room}>
+          {overlays.map(({ key, content }, at) => (
+            <Covered key={key} covered={at < overlays.length - 1}>
+              {layer === 'app' ? <AfterUnlock>{content}</AfterUnlock> : content}
+            </Covered>
+          ))}
+        </View>
+      </KeyboardAvoidingView>
       {layer === 'app' && <ToastHost atTop={overlays.length > 0} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ open: { overflow: 'hidden' }, idle: { display: 'none' }, room: { flex: 1 } });

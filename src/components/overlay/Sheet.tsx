@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { t } from '../../services/texts';
 import { RADIUS, SPACE } from '../../styles/tokens';
+import { FormScroll } from '../form/FormScroll';
 import { IconButton } from '../IconButton';
 import { Words } from '../Words';
 import { Backdrop } from './Backdrop';
@@ -22,7 +24,8 @@ export interface SheetProps {
 }
 
 export function Sheet({ title, onClose, header, actions, footer, fills, children }: SheetProps): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.m;
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = (useKeyboardOpen() ? 0 : bottom) + SPACE.m;
   return (
     <Backdrop
       label={title}
@@ -44,9 +47,7 @@ export function Sheet({ title, onClose, header, actions, footer, fills, children
       {fills ? (
         <View style={[styles.body, styles.grow]}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
       )}
       {footer !== undefined && <View style={styles.footer}>{footer}</View>}
     </Backdrop>

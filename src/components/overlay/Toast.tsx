@@ -23,9 +23,23 @@ interface Toast {
   readonly offer?: ToastAction;
 }
 
-const SHOWN_MS = 8000;
+const TO_READ_MS = 4000;
+const TO_ACT_MS = 8000;
 
 const useToast = create<Toast | null>(() => null);
+
+const useLifted = create<boolean>(() => false);
+
+/** The height that sheets leave free for the toast. It stays until they close, so nothing moves under a finger. */
+export const useToastRoom = create<number>(() => 0);
+
+const hasAction = ({ onUndo, offer }: Toast): boolean => Boolean(onUndo ?? offer);
+
+/** Keeps the toast above the tab bar and beside the add button, until the returned function is called. */
+export function liftToast(): () => void {
+  useLifted.setState(true);
+  return () => useLifted.setState(false);
+}
 
 export function showToast(toast: Toast): void {
   useToast.setState(toast, true);
@@ -38,35 +52,42 @@ export function hideToast(): void {
 export function ToastHost({ atTop }: { atTop: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const lifted = useLifted();
   const locked = useLocked();
   // Beneath the lock it waits, unseen and unspoken.
   const toast = useToast((latest) => (locked ? null : latest));
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    const timer = setTimeout(hideToast, hasAction(toast) ? TO_ACT_MS : TO_READ_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+  useEffect(() => (atTop ? () => useToastRoom.setState(0) : undefined), [atTop]);
   if (!toast) return null;
 
   const button = ({ onPress, ...rest }: ToastAction): ReactNode => (
     <Button
       {...rest}
       look="plain"
+      tone="onFill"
       onPress={() => {
         hideToast();
         onPress();
       }}
     />
   );
-  // Beside the add button and above the tab bar, so that it never stands in the way of the next entry.
-  const place = atTop
-    ? { top: insets.top + SPACE.s, end: SPACE.l }
-    : { bottom: insets.bottom + SIZE.tabBar + 30, end: SIZE.addButton + SPACE.l + SPACE.m };
+  const atFoot = lifted
+    ? { bottom: insets.bottom + SIZE.tabBar + 30, end: SIZE.addButton + SPACE.l + SPACE.m }
+    : { bottom: insets.bottom + SPACE.l };
   return (
-    <View role="status" testID="toast" style={[styles.toast, place]}>
+    <View
+      role="status"
+      testID="toast"
+      onLayout={({ nativeEvent }) => useToastRoom.setState(atTop ? nativeEvent.layout.height + SPACE.xs : 0)}
+      style={[styles.toast, atTop ? { top: insets.top + SPACE.xs } : atFoot, !hasAction(toast) && styles.untouchable]}
+    >
       <View style={styles.line}>
-        <Words variant="label" style={styles.text}>
+        <Words variant="label" tone="onFill" style={styles.text}>
           {toast.text}
         </Words>
         {toast.onUndo && button({ label: t('common.undo'), onPress: toast.onUndo, testID: 'undo' })}
@@ -80,12 +101,12 @@ const useStyles = themed((colors) => ({
   toast: {
     position: 'absolute',
     start: SPACE.l,
+    end: SPACE.l,
     borderRadius: RADIUS.dialog,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.toast,
     boxShadow: colors.shadow,
   },
+  untouchable: { pointerEvents: 'none' },
   line: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingStart: SPACE.l, paddingEnd: SPACE.xs },
   text: { flex: 1, paddingVertical: SPACE.s },
 }));

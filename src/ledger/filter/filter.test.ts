@@ -8,7 +8,7 @@ import { household } from '../testing/household';
 import { category, ledgerOf, operation, TODAY } from '../testing/samples';
 import { NO_FILTER, UNCATEGORISED, type OperationFilter } from './filter';
 import { matchingOperations, selectMatcher } from './matching';
-import { presetOf, PRESETS, withEnd } from './periods';
+import { isReversed, presetOf, PRESETS } from './periods';
 import { selectTotals } from './totals';
 
 const ledger = ledgerOf(EVERY_KIND);
@@ -97,11 +97,11 @@ test('rows stop at the limit, with one heading for a day that spans pages', () =
   expect(selectDayRows(ledger, NO_FILTER, 9).next).toBe('end');
 });
 
-test('periods hold at month ends, and their ends never cross', () => {
+test('periods hold at month ends, and crossed ends are noticed', () => {
   expect(PRESETS.lastMonth('2027-03-31')).toEqual({ from: '2027-02-01', to: '2027-02-28' });
   expect(presetOf(PRESETS.today('2027-02-28'), '2027-03-01')).toBe('yesterday');
-  expect(withEnd({ to: '2027-01-01' }, 'from', TODAY)).toEqual({ from: TODAY, to: TODAY });
-  expect(withEnd({ from: '2028-01-01' }, 'to', TODAY)).toEqual({ from: TODAY, to: TODAY });
+  expect(isReversed({ from: '2028-01-01', to: TODAY })).toBe(true);
+  expect(isReversed({ from: TODAY, to: TODAY })).toBe(false);
 });
 
 test('any filter over any paging agrees with a plain scan', () => {

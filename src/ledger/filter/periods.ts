@@ -29,13 +29,6 @@ export function presetOf({ from, to }: Period, today: Day): Preset | undefined {
   });
 }
 
-/** Moves one end. The other gives way where the two would cross. */
-export function withEnd({ from, to }: Period, end: keyof Period, day: Day): Period {
-  return end === 'from'
-    ? { from: day, to: to && to < day ? day : to }
-    : { from: from && from > day ? day : from, to: day };
-}
-
 export function isReversed({ from, to }: Period): boolean {
   return Boolean(from && to && from > to);
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Words } from '../../components/Words';
-import { SIZE, TYPE, type TextVariant } from '../../styles/tokens';
+import { FIGURE_WIDTH, SIZE, TYPE, type TextVariant } from '../../styles/tokens';
 
 type Props = ComponentProps<typeof Words> & {
   variant: TextVariant;
@@ -10,12 +10,15 @@ type Props = ComponentProps<typeof Words> & {
   children: string;
 };
 
-/** The width of K2D's digits and separators, on average, as a share of the font size. */
-const CHARACTER_WIDTH = 0.58;
-
 /** A large amount that shrinks to fit, since one that breaks across lines reads as another number. */
 export function FittedFigure({ beside, style, ...words }: Props): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const fitting = (Math.min(width, SIZE.column) - beside) / (words.children.length * CHARACTER_WIDTH * fontScale);
-  return <Words {...words} style={[style, { fontSize: Math.min(TYPE[words.variant].fontSize, fitting) }]} />;
+  const fitting = (Math.min(width, SIZE.column) - beside) / (words.children.length * FIGURE_WIDTH * fontScale);
+  return (
+    <Words
+      {...words}
+      maxFontSizeMultiplier={0}
+      style={[style, { fontSize: Math.min(TYPE[words.variant].fontSize, fitting) }]}
+    />
+  );
 }

@@ -10,9 +10,15 @@ import { FittedFigure } from './FittedFigure';
 /** The gutters and two buttons. */
 const BESIDE = 2 * (SPACE.l + SIZE.touch);
 
+interface Props {
+  /** For a screen whose notice of missing rates may be about other figures. */
+  namesMissing?: boolean;
+  testID?: string;
+}
+
 /** The total of all accounts, in a screen's top bar. */
-export function TotalHeading({ testID }: { testID?: string }): ReactNode {
-  const { total } = useLedger(selectTotal);
+export function TotalHeading({ namesMissing, testID }: Props): ReactNode {
+  const { total, missing } = useLedger(selectTotal);
   const showMoney = useShowMoney();
   return (
     <>
@@ -22,6 +28,11 @@ export function TotalHeading({ testID }: { testID?: string }): ReactNode {
       <FittedFigure beside={BESIDE} variant="figureTotal" role="heading" testID={testID}>
         {showMoney(total)}
       </FittedFigure>
+      {namesMissing && missing.length > 0 && (
+        <Words variant="caption" tone="warning">
+          {t('operations.without', { codes: missing.join(', ') })}
+        </Words>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 // The form that adds or edits a category, and leads to deleting or merging it.
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FormSheet } from '../../components/form/FormSheet';
 import { IconField, type NamedIcon } from '../../components/form/IconField';
@@ -64,14 +64,7 @@ function CategoryForm({ kind, category, close }: Props): ReactNode {
   const parents = possibleParents(tree, form.values.kind, category).map(({ id, name }) => ({ value: id, label: name }));
   const leaveBy = (removal: () => Promise<boolean>): Promise<void> =>
     form.submit(async () => (await removal()) && close());
-
-  // Each refusal mounts the name field anew with the focus, which brings its error back into view from the icons.
-  const [refusals, setRefusals] = useState(0);
-  const save = (input: CategoryInput): Promise<void> =>
-    store.run(saveCategory(input)).then(close, (error: unknown) => {
-      setRefusals(refusals + 1);
-      throw error;
-    });
+  const save = (input: CategoryInput): Promise<void> => store.run(saveCategory(input)).then(close);
 
   return (
     <FormSheet
@@ -94,13 +87,7 @@ function CategoryForm({ kind, category, close }: Props): ReactNode {
       onClose={close}
       onSave={save}
     >
-      <TextField
-        key={refusals}
-        label={t('common.name')}
-        autoFocus={!category || refusals > 0}
-        {...form.bind('name')}
-        testID="category-name"
-      />
+      <TextField label={t('common.name')} autoFocus={!category} {...form.bind('name')} testID="category-name" />
       {(parents.length > 0 || form.values.parentId !== '') && (
         <SelectField
           label={t('categories.parent')}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { chooseAccount, chooseTarget, swapSides } from '../../ledger/entry/entry';
 import { currentLedger, device } from '../../services/store';
@@ -10,8 +10,9 @@ import type { EntryForm } from './entryForm';
 /** The account or, for a transfer, both accounts. */
 export function AccountLine({ form: { values, errors, change } }: { form: EntryForm }): ReactNode {
   const transfer = values.type === 'transfer';
+  const sideBySide = useWindowDimensions().fontScale <= 1.4;
   return (
-    <View style={styles.line}>
+    <View style={sideBySide && styles.line}>
       <AccountSelect
         label={t(transfer ? 'editor.sourceAccount' : 'common.account')}
         value={values.accountId}
@@ -21,11 +22,12 @@ export function AccountLine({ form: { values, errors, change } }: { form: EntryF
           change({ ...chooseAccount(values, id, currentLedger()), targetAccountId: values.targetAccountId })
         }
         narrow={transfer}
+        inRow={sideBySide}
         testID="account"
       />
       {transfer && (
         <>
-          <View style={styles.swap}>
+          <View style={sideBySide ? styles.swap : styles.centred}>
             <IconButton
               icon="swap-horizontal"
               tone="transfer"
@@ -40,6 +42,7 @@ export function AccountLine({ form: { values, errors, change } }: { form: EntryF
             error={errors.targetAccountId}
             onChange={(id) => change(chooseTarget(values, id, currentLedger()))}
             narrow
+            inRow={sideBySide}
             testID="target-account"
           />
         </>
@@ -48,4 +51,8 @@ export function AccountLine({ form: { values, errors, change } }: { form: EntryF
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row' }, swap: { marginTop: 16 } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row' },
+  swap: { marginTop: 16 },
+  centred: { alignSelf: 'center' },
+});

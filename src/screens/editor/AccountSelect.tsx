@@ -15,15 +15,17 @@ interface Props extends FieldBinding<string> {
   label: string;
   /** Shares its line with another, so it shows its label and has no room for an icon. */
   narrow?: boolean;
+  /** It takes an equal share of a row. */
+  inRow: boolean;
   testID: string;
 }
 
-export function AccountSelect({ label, value, onChange, error, narrow, testID }: Props): ReactNode {
+export function AccountSelect({ label, value, onChange, error, narrow, inRow, testID }: Props): ReactNode {
   const choice = useAccountChoice(value, onChange);
   const account = useLedger(selectAccountsById).get(value);
   const [only, ...others] = choice.options;
   return (
-    <View style={styles.cell}>
+    <View style={inRow && styles.cell}>
       {narrow && (
         <Words variant="caption" tone="muted" aria-hidden>
           {label}

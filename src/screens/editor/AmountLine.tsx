@@ -7,7 +7,7 @@ import { useShowMoney } from '../../hooks/useShowMoney';
 import type { AskedAmount } from '../../ledger/entry/entry';
 import { t } from '../../services/texts';
 import type { Tone } from '../../styles/colors';
-import { SIZE, SPACE, TYPE } from '../../styles/tokens';
+import { FIGURE_WIDTH, SIZE, SPACE, TYPE } from '../../styles/tokens';
 
 interface Props {
   asked: AskedAmount;
@@ -26,6 +26,8 @@ interface Props {
 const TEST_IDS = { amount: 'amount', targetAmount: 'target-amount', originalAmount: 'original-amount', fee: 'fee' };
 /** Digits with at most a mark that cannot be read as grouping: such text needs no reading shown beside it. */
 const PLAIN = /^\d*([.,]\d{0,2})?$/;
+/** What a small phone leaves for the amount. Large text grows no wider, since the field would hide digits. */
+const FIELD_WIDTH = 160;
 
 /** One amount. It is a text field without the system's keyboard, so pasting and a hardware keyboard work too. */
 export function AmountLine({
@@ -63,6 +65,7 @@ export function AmountLine({
           autoFocus={active}
           autoCorrect={false}
           selectTextOnFocus
+          maxFontSizeMultiplier={Math.max(1, FIELD_WIDTH / ((text.length || 1) * FIGURE_WIDTH * size.fontSize))}
           onFocus={onFocus}
           onChangeText={onChange}
           onSubmitEditing={onSubmit}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { BackHandler, KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Disc } from '../../components/Disc';
+import { FormScroll } from '../../components/form/FormScroll';
 import { Notice } from '../../components/Notice';
 import { Words } from '../../components/Words';
 import { themed, useColors } from '../../context/Palette';
@@ -37,7 +38,7 @@ export function LockPage({ onForgot }: { onForgot: () => void }): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" testID="lock" style={styles.page}>
       <SafeAreaView style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScroll contentContainerStyle={styles.content}>
           <View style={styles.heading}>
             <Disc icon="lock-closed" color={useColors().accent} size={88} />
             <Words variant="title" role="heading" centred>
@@ -67,7 +68,7 @@ export function LockPage({ onForgot }: { onForgot: () => void }): ReactNode {
             onPress={onForgot}
             testID="forgot-password"
           />
-        </ScrollView>
+        </FormScroll>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

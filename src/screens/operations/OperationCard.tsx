@@ -1,6 +1,7 @@
 import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SwipeRow } from 'react-native-swipe-list-view';
 import { Touch } from '../../components/Touch';
 import { useLedger } from '../../hooks/useLedger';
@@ -32,6 +33,9 @@ interface Props {
 /** A finger may drift this far and still tap. */
 const DRIFT = 10;
 const ACTS_AT = 80;
+const GLIDE = { friction: 14, tension: 120 };
+/** The row always returns on a spring. This one is over within a few frames. */
+const SNAP = { friction: 130, tension: 10_000 };
 
 function actionAt(offset: number, least: number): SwipeAction | undefined {
   if (Math.abs(offset) < least) return undefined;
@@ -46,6 +50,7 @@ export const OperationCard = memo(function OperationCard({
   setScrollEnabled,
 }: Props): ReactNode {
   const facts = useLedger(selectCardFacts)(operation);
+  const spring = useReducedMotion() ? SNAP : GLIDE;
   const selecting = selected !== undefined;
   const [uncovered, setUncovered] = useState<SwipeAction>();
   const [armed, setArmed] = useState(false);
@@ -84,8 +89,7 @@ export const OperationCard = memo(function OperationCard({
       closeOnRowPress={false}
       disableHiddenLayoutCalculation
       directionalDistanceChangeThreshold={selecting ? Infinity : DRIFT}
-      friction={14}
-      tension={120}
+      {...spring}
       setScrollEnabled={setScrollEnabled}
       onSwipeValueChange={({ value }) => {
         setUncovered(actionAt(value, DRIFT));

@@ -23,7 +23,7 @@ export function OperationsTab(): ReactNode {
     <Screen
       tab
       scrolls={false}
-      title={ids ? <SelectionHeading count={ids.size} onSelect={select} /> : <TotalHeading />}
+      title={ids ? <SelectionHeading count={ids.size} onSelect={select} /> : <TotalHeading namesMissing />}
       actions={
         ids ? (
           <IconButton icon="close" label={t('operations.bulk.stop')} onPress={stop} testID="select-stop" />

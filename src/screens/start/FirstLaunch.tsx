@@ -6,6 +6,7 @@ import { CurrencySearch } from '../../components/CurrencySearch';
 import { reportingFailure } from '../../components/overlay/ask';
 import { Words } from '../../components/Words';
 import { themed } from '../../context/Palette';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { startLedger } from '../../ledger/currencies';
 import { pickText } from '../../services/files/pickText';
 import { deviceCurrency } from '../../services/locale';
@@ -15,30 +16,39 @@ import { SPACE } from '../../styles/tokens';
 import { restoreFrom } from '../backup/restoreFlow';
 import { ConnectDriveButton } from '../drive/ConnectDriveButton';
 
-/** Asks only for the reference currency. */
+/** Asks only for the reference currency. While the keyboard is open, the search has the page to itself. */
 export function FirstLaunch(): ReactNode {
   const styles = useStyles();
+  const searching = useKeyboardOpen();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <SafeAreaView style={styles.content}>
-        <Words variant="display" role="heading" centred>
-          {t('start.title')}
-        </Words>
-        <Words tone="muted" centred>
-          {t('start.hint')}
-        </Words>
+        {!searching && (
+          <>
+            <Words variant="display" role="heading" centred>
+              {t('start.title')}
+            </Words>
+            <Words tone="muted" centred>
+              {t('start.hint')}
+            </Words>
+          </>
+        )}
         <CurrencySearch
           suggested={deviceCurrency ? [deviceCurrency] : []}
           onPick={(code) => reportingFailure(() => store.run(startLedger(code)))}
         />
-        <Button
-          label={t('restore.action')}
-          icon="folder-open-outline"
-          look="outlined"
-          onPress={() => restoreFrom(pickText)}
-          testID="restore-backup"
-        />
-        <ConnectDriveButton />
+        {!searching && (
+          <>
+            <Button
+              label={t('restore.action')}
+              icon="folder-open-outline"
+              look="outlined"
+              onPress={() => restoreFrom(pickText)}
+              testID="restore-backup"
+            />
+            <ConnectDriveButton />
+          </>
+        )}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -11,6 +11,7 @@ import { present, type Close } from '../../components/overlay/stack';
 import { offerUndo } from '../../components/overlay/undoable';
 import { themed } from '../../context/Palette';
 import { useShowMoney } from '../../hooks/useShowMoney';
+import { isReversed } from '../../ledger/filter/periods';
 import type { Premises } from '../../ledger/records';
 import { meterNames, postBill } from '../../ledger/utilities/bills';
 import { paymentsFor } from '../../ledger/utilities/charges';
@@ -44,21 +45,21 @@ function BillForm({ premises, close }: { premises: Premises; close: Close }): Re
     <FormSheet
       title={t('utilities.bill.new')}
       saveLabel={t('utilities.bill.create')}
-      // With several meters the account is below the fold, so its error also shows beside the button.
-      form={{ ...form, errors: { form: form.errors.form ?? form.errors.accountId ?? form.errors.categoryId } }}
+      form={form}
       onClose={close}
       onSave={save}
     >
       <PeriodFields value={input} onChange={(period) => form.change({ period })} />
-      {outcomes.map((outcome) => (
-        <MeterPreview
-          key={outcome.meter.id}
-          outcome={outcome}
-          regionId={premises.regionId}
-          period={input}
-          onMend={() => form.change({})}
-        />
-      ))}
+      {!isReversed(input) &&
+        outcomes.map((outcome) => (
+          <MeterPreview
+            key={outcome.meter.id}
+            outcome={outcome}
+            regionId={premises.regionId}
+            period={input}
+            onMend={() => form.change({})}
+          />
+        ))}
       {!blocked && totals.length > 0 && (
         <View style={styles.totals}>
           {totals.map(({ key, cost }) => (

@@ -6,7 +6,7 @@ import { FormSheet } from '../../components/form/FormSheet';
 import { Toggle } from '../../components/form/Toggle';
 import { Notice } from '../../components/Notice';
 import { askToConfirm } from '../../components/overlay/ask';
-import { present, useOverlays, type Close } from '../../components/overlay/stack';
+import { present, type Close } from '../../components/overlay/stack';
 import { offerUndo } from '../../components/overlay/undoable';
 import { useForm } from '../../hooks/useForm';
 import { useLedger } from '../../hooks/useLedger';
@@ -69,8 +69,7 @@ function ReadingForm({ meter, reading, close }: Props): ReactNode {
       return store.run(saveReading({ ...input, replaced: true, oldFinalValue: '', newStartValue: '' }));
     });
     close();
-    // Over the bill form, Undo would lie where that form's close button is.
-    if (useOverlays.getState().length === 0) offerUndo(receipt, t('utilities.reading.saved'));
+    offerUndo(receipt, t('utilities.reading.saved'));
   };
 
   return (

@@ -8,6 +8,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/CrashGuard';
 import { OverlayHost } from './src/components/overlay/OverlayHost';
+import { closeAllOverlays } from './src/components/overlay/stack';
 import { Palette } from './src/context/Palette';
 import { Gate } from './src/navigation/Gate';
 import { LockGate } from './src/navigation/LockGate';
@@ -34,6 +35,9 @@ export default function App(): ReactNode {
     hide();
     return homeWidget?.keepFresh();
   }, [loaded]);
+
+  // Android can rebuild the screen while this runtime lives on. Sheets would reopen without what was typed in them.
+  useEffect(() => () => closeAllOverlays(), []);
 
   if (!loaded) return null;
   return (

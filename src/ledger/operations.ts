@@ -9,7 +9,10 @@ import { checkFields, refuse } from './refusal';
 export interface OperationInput extends MovementInput {
   /** The operation to edit; none adds one. */
   readonly id?: string;
+  /** The id for an added one, where it is chosen beforehand. */
+  readonly newId?: string;
   readonly date: Day;
+  readonly adjustment?: boolean;
 }
 
 export function newOperation(fields: Omit<Operation, keyof LedgerRecord | 'createdAt'>, device: Device): Operation {
@@ -28,10 +31,12 @@ export function saveOperation(input: OperationInput): Command {
       movement: () => checkMovement(input, ledger, device.decimalMark),
       date: () => checkDay(input.date),
     });
-    if (!input.id) return { operations: [newOperation({ ...movement, date }, device)] };
+    const { adjustment } = input;
+    const fields = { ...movement, date, adjustment, categoryId: adjustment ? undefined : movement.categoryId };
+    if (!input.id)
+      return { operations: [{ ...newOperation(fields, device), ...(input.newId && { id: input.newId }) }] };
     const previous = requireOperation(ledger, input.id);
-    const categoryId = previous.adjustment ? undefined : movement.categoryId;
-    return { operations: [{ ...previous, ...movement, categoryId, date, ...nextVersion(previous, device) }] };
+    return { operations: [{ ...previous, ...fields, ...nextVersion(previous, device) }] };
   };
 }
 

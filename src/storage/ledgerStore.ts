@@ -59,11 +59,14 @@ export class LedgerStore {
     }
   }
 
-  /** Runs a command on the ledger as it stands at its turn. It resolves only once the change is on disk. */
-  async run(command: Command): Promise<Receipt> {
+  /**
+   * Runs a command on the ledger as it stands at its turn. It resolves only once the change is on disk.
+   * `newIds` were made for it beforehand, so no page needs to load to look for them.
+   */
+  async run(command: Command, newIds: readonly string[] = []): Promise<Receipt> {
     try {
       return await this.withVolume(async (volume) => {
-        const receipt = await volume.commit(this.changeOf(command, volume.ledger()));
+        const receipt = await volume.commit(this.changeOf(command, volume.ledger(), new Set(newIds)));
         if (receipt.change.reference?.length) await this.mark();
         this.publish(volume);
         return receipt;
@@ -71,7 +74,7 @@ export class LedgerStore {
     } catch (error) {
       if (!(error instanceof StillLoading)) throw error;
       await this.whole();
-      return this.run(command);
+      return this.run(command, newIds);
     }
   }
 
@@ -111,8 +114,7 @@ export class LedgerStore {
   }
 
   /** An operation whose id the command did not just make may stand on a page yet to load, and would be doubled. */
-  private changeOf(command: Command, ledger: Ledger): Change {
-    const made = new Set<string>();
+  private changeOf(command: Command, ledger: Ledger, made: Set<string>): Change {
     const newId = (): string => {
       const id = this.device.newId();
       made.add(id);

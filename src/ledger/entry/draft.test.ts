@@ -1,7 +1,7 @@
 import { amountText } from '../money/money';
 import { account, category, ledgerOf, operation, rate, tablesWith, testDevice, TODAY } from '../testing/samples';
 import { balanceAfter, saveDraft, startDraft, wasSaved } from './draft';
-import { asShown, chooseAccount, choosePriceCurrency, followEarlier, swapSides } from './entry';
+import { asShown, chooseAccount, choosePriceCurrency, chooseType, followEarlier, swapSides, typeAmount } from './entry';
 import { suggestByNote } from './habits';
 
 const device = testDevice();
@@ -131,4 +131,54 @@ test('a draft that was saved just before a kill is known to be saved', () => {
   const draft = { ...start(), amount: '4' };
   const after = ledgerOf({ ...tables, operations: [...tables.operations, ...saved(draft)] });
   expect([wasSaved(draft, ledger), wasSaved(draft, after)]).toEqual([false, true]);
+});
+
+test('a draft is refused once another window has saved it, or changed its operation', () => {
+  for (const draft of [{ ...start(), amount: '4' }, edit(lunch)]) {
+    const after = ledgerOf({ ...tables, operations: saved(draft) });
+    expect(() => saveDraft(draft, '')(after, device)).toThrow('problems.savedElsewhere');
+  }
+});
+
+test('a new first amount makes a copied, refunded, suggested or swapped second one follow by rate', () => {
+  const abroad = { ...lunch, amount: '50.00', originalAmount: '8000', originalCurrencyCode: 'JPY' };
+  const retyped = (draft, field, text) => saved(draft, typeAmount(draft, field, text, field))[0];
+  const suggested = { ...start(), ...followEarlier(start(), abroad, ledger, '.') };
+  expect(retyped(start({ action: 'refund', operation: abroad }), 'originalAmount', '1600').amount).toBe('10.00');
+  expect(retyped(suggested, 'originalAmount', '800').amount).toBe('5.00');
+  expect(retyped(start({ action: 'copy', operation: exchange }), 'amount', '100').targetAmount).toBe('16000');
+  expect(retyped({ ...toYen, ...swapSides(toYen, ledger, '.') }, 'amount', '800').targetAmount).toBe('5.00');
+  expect(retyped(edit(exchange), 'amount', '21').targetAmount).toBe('3260');
+});
+
+test('an amount typed over a copied one becomes the price in another currency', () => {
+  const copy = start({ action: 'copy', operation: lunch });
+  const typed = { ...copy, ...typeAmount(copy, 'amount', '800', 'amount') };
+  expect(saved(typed, choosePriceCurrency(typed, 'JPY', ledger))).toMatchObject([
+    { amount: '5.00', originalAmount: '800' },
+  ]);
+});
+
+test('a suggestion keeps a typed amount in its currency, and says when it is a refund', () => {
+  const earlier = { ...lunch, type: 'income', accountId: 'yen', amount: '900' };
+  const draft = { ...start(), type: 'income', amount: '12' };
+  expect({ ...draft, ...followEarlier(draft, earlier, ledger, '.') }).toMatchObject({
+    accountId: 'bank',
+    refund: true,
+  });
+});
+
+test('switching the type and back keeps the category', () => {
+  const switched = (draft, type) => ({ ...draft, ...chooseType(draft, type, ledger, [lunch]) });
+  expect(['transfer', 'expense'].reduce(switched, edit(rent)).categoryId).toBe('home');
+  const refund = start({ action: 'refund', operation: rent });
+  expect(saved(['expense', 'income'].reduce(switched, refund))).toMatchObject([{ type: 'income', categoryId: 'home' }]);
+});
+
+test('a copy of an adjustment is an adjustment, and no copy goes into an archived account', () => {
+  const adjustment = operation('25.00', 'cash', { adjustment: true });
+  expect(saved(start({ action: 'copy', operation: adjustment }))).toMatchObject([{ adjustment: true }]);
+  const accounts = tables.accounts.map((each) => ({ ...each, archived: each.id === 'bank' }));
+  const copy = startDraft({ action: 'copy', operation: lunch }, '', ledgerOf({ ...tables, accounts }), device);
+  expect(copy).toMatchObject({ accountId: 'cash', amount: '9.50' });
 });

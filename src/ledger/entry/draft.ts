@@ -3,23 +3,27 @@ import { z } from 'zod';
 import { selectActiveAccounts } from '../accounts';
 import { effectOn, selectBalances } from '../balances';
 import { selectCategoryTree } from '../categoryTree';
-import { stampAfter, todayOn, type Command, type Device } from '../command';
+import { todayOn, type Command, type Device } from '../command';
 import { commonCategoryId } from '../commonCategories';
 import type { Day } from '../days';
 import type { Ledger } from '../ledger';
 import type { Money } from '../money/money';
 import { movementInput } from '../movement';
-import { saveOperation } from '../operations';
+import { requireOperation, saveOperation } from '../operations';
 import { OPERATION_TYPES, type Operation, type OperationType, type Stamp } from '../records';
 import { attempt, checkFields, onRefusal, Refusal, refuse } from '../refusal';
-import { chooseType, entryOf, savedEntry, type Entry } from './entry';
+import { chooseAccount, chooseType, entryOf, savedEntry, type Entry } from './entry';
 import { recentlyLogged } from './habits';
 
 export interface Draft extends Entry {
   /** The operation being edited. */
   readonly id?: string;
+  /** The version of it that the draft started from. */
+  readonly basis?: Stamp;
+  /** The id that a new operation gets, so that no draft is ever saved twice. */
+  readonly newId: string;
   readonly date: Day;
-  readonly startedAt: Stamp;
+  readonly adjustment?: boolean;
 }
 
 export const DRAFT_SHAPE: z.ZodType<Draft> = z.object({
@@ -38,7 +42,10 @@ export const DRAFT_SHAPE: z.ZodType<Draft> = z.object({
   inherited: z.boolean(),
   refund: z.boolean(),
   date: z.string(),
-  startedAt: z.string(),
+  carried: z.boolean(),
+  basis: z.string().optional(),
+  newId: z.string(),
+  adjustment: z.boolean().optional(),
 });
 
 export type DraftRequest =
@@ -46,25 +53,34 @@ export type DraftRequest =
   | { action: 'edit' | 'copy' | 'refund'; operation: Operation };
 
 export function startDraft(request: DraftRequest, lastAccountId: string, ledger: Ledger, device: Device): Draft {
-  const now = { date: todayOn(device), startedAt: stampAfter(undefined, device) };
+  const fresh = { date: todayOn(device), newId: device.newId() };
+  const recent = recentlyLogged(ledger);
+  const active = selectActiveAccounts(ledger).map(({ id }) => id);
+  const paidFrom = recent.flatMap(({ type, accountId }) => (type === 'transfer' ? [] : accountId));
+  const usual = [lastAccountId, ...paidFrom, ...active].find((id) => active.includes(id)) ?? '';
   if (request.action === 'add') {
-    const recent = recentlyLogged(ledger);
-    const active = selectActiveAccounts(ledger).map(({ id }) => id);
-    const accountId =
-      request.accountId ??
-      [lastAccountId, ...recent.map((each) => each.accountId), ...active].find((id) => active.includes(id));
-    const entry = entryOf({ accountId }, device.decimalMark);
-    return { ...entry, ...chooseType(entry, request.type ?? 'expense', ledger, recent), ...now };
+    const blank = entryOf({ accountId: request.accountId ?? usual }, device.decimalMark);
+    return { ...blank, ...chooseType(blank, request.type ?? 'expense', ledger, recent), ...fresh };
   }
-  const { action, operation } = request;
-  const draft = { ...savedEntry(operation, ledger, device.decimalMark), ...now };
-  if (action === 'refund') return { ...draft, type: 'income', refund: true };
-  return action === 'edit' ? { ...draft, id: operation.id, date: operation.date } : draft;
+
+  const { id, updatedAt, date, adjustment } = request.operation;
+  const entry = { ...savedEntry(request.operation, ledger, device.decimalMark), ...fresh, adjustment };
+  if (request.action === 'edit') return { ...entry, id, basis: updatedAt, date };
+  // Nothing new goes into an archived account.
+  return {
+    ...entry,
+    carried: true,
+    targetAccountId: active.includes(entry.targetAccountId) ? entry.targetAccountId : '',
+    ...(!active.includes(entry.accountId) && chooseAccount(entry, usual, ledger)),
+    ...(request.action === 'refund' && { type: 'income', refund: true }),
+  };
 }
 
 /** Saves the draft as it shows and, in the same commit, a transfer's fee as an expense. The draft's operation comes first. */
 export function saveDraft(draft: Draft, feeNote: string): Command {
   return (ledger, device) => {
+    const overtaken = draft.id ? requireOperation(ledger, draft.id).updatedAt !== draft.basis : wasSaved(draft, ledger);
+    if (overtaken) refuse('problems.savedElsewhere');
     const tree = selectCategoryTree(ledger);
     const saveFee = (amount: string): readonly Operation[] | undefined => {
       const fees = tree.resolve(commonCategoryId('fees'));
@@ -83,21 +99,18 @@ export function saveDraft(draft: Draft, feeNote: string): Command {
       saved: () => saveOperation(draft)(ledger, device).operations,
       fee: () => (draft.type === 'transfer' && draft.fee?.trim() ? saveFee(draft.fee) : undefined),
       categoryId: () =>
-        draft.refund && tree.resolve(draft.categoryId)?.kind !== 'expense' && refuse('problems.refundCategory'),
+        draft.refund &&
+        draft.type === 'income' &&
+        tree.resolve(draft.categoryId)?.kind !== 'expense' &&
+        refuse('problems.refundCategory'),
     });
     return { operations: [...saved, ...fee] };
   };
 }
 
-/** Whether the app was killed between saving this new operation and forgetting its draft. Its day must have loaded. */
+/** Whether this new operation is saved already: just before a kill, or in another window. Its day must have loaded. */
 export function wasSaved(draft: Draft, { operations }: Ledger): boolean {
-  const isIt = ({ createdAt, date, accountId, note, templateId }: Operation): boolean =>
-    createdAt > draft.startedAt &&
-    date === draft.date &&
-    accountId === draft.accountId &&
-    note === draft.note.trim() &&
-    !templateId;
-  return !draft.id && operations.pages.some((page) => page.live.some(isIt));
+  return operations.loaded(draft.newId) !== undefined;
 }
 
 /** An account's balance once the draft is saved; undefined while the draft is incomplete. */

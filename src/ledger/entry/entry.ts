@@ -17,6 +17,9 @@ export interface Entry extends MovementInput {
   readonly typedOver: boolean;
   /** The amount came from an earlier record, so it means nothing in another currency. */
   readonly inherited: boolean;
+  /** The amounts were brought from elsewhere, so a new first amount makes the second follow by rate again. */
+  readonly carried: boolean;
+  /** Its income is a refund, in an expense category. */
   readonly refund: boolean;
   /** A transfer's fee as typed; null where there is none. */
   readonly fee: string | null;
@@ -36,7 +39,14 @@ export interface AskedAmount {
 
 export function entryOf(movement: Partial<Movement>, mark: DecimalMark): Entry {
   const inherited = movement.amount !== undefined;
-  return { ...movementInput(movement, mark), typedOver: inherited, inherited, refund: false, fee: null };
+  return {
+    ...movementInput(movement, mark),
+    typedOver: inherited,
+    inherited,
+    carried: false,
+    refund: false,
+    fee: null,
+  };
 }
 
 /** A saved operation or template, opened again. */
@@ -90,6 +100,13 @@ export function asShown<T extends Entry>(entry: T, ledger: Ledger, mark: Decimal
   return { ...entry, ...Object.fromEntries(askedAmounts(entry, ledger, mark).map(({ field, text }) => [field, text])) };
 }
 
+/** `first` is the field of the first asked amount. */
+export function typeAmount(entry: Entry, field: AmountField, text: string, first: AmountField): Partial<Entry> {
+  if (field === 'fee') return { fee: text };
+  if (field !== first) return { [field]: text, typedOver: true, carried: false };
+  return { [field]: text, typedOver: entry.typedOver && !entry.carried, carried: false, inherited: false };
+}
+
 export function swapSides(entry: Entry, ledger: Ledger, mark: DecimalMark): Partial<Entry> {
   const accounts = { accountId: entry.targetAccountId, targetAccountId: entry.accountId };
   const [sent, received] = askedAmounts(entry, ledger, mark);
@@ -99,6 +116,7 @@ export function swapSides(entry: Entry, ledger: Ledger, mark: DecimalMark): Part
     amount: received.text,
     targetAmount: sent.text,
     typedOver: sent.text !== '',
+    carried: true,
     fee: entry.fee && '',
   };
 }
@@ -127,15 +145,17 @@ export function choosePriceCurrency(entry: Entry, code: CurrencyCode, ledger: Le
   return { originalCurrencyCode, originalAmount: own ? '' : price, amount: own ? price : '', typedOver: false };
 }
 
-/** Another type, with its likeliest category or target account. */
+/** Another type, with a category or target account that fits it. */
 export function chooseType(
   entry: Entry,
   type: OperationType,
   ledger: Ledger,
   recent: readonly Operation[],
 ): Partial<Entry> {
-  if (type !== 'transfer')
-    return { type, refund: false, categoryId: rankCategories(ledger, recent, type)[0]?.id ?? '' };
+  if (type !== 'transfer') {
+    const fitting = rankCategories(ledger, recent, entry.refund ? 'expense' : type).map(({ id }) => id);
+    return { type, categoryId: fitting.includes(entry.categoryId) ? entry.categoryId : (fitting[0] ?? '') };
+  }
   const others = selectActiveAccounts(ledger).flatMap(({ id }) => (id === entry.accountId ? [] : id));
   const usual = recent.find(
     ({ accountId, targetAccountId = '' }) => accountId === entry.accountId && others.includes(targetAccountId),
@@ -143,20 +163,17 @@ export function chooseType(
   const target = others.includes(entry.targetAccountId)
     ? entry.targetAccountId
     : (usual?.targetAccountId ?? others[0] ?? '');
-  return { type, refund: false, originalCurrencyCode: '', originalAmount: '', ...chooseTarget(entry, target, ledger) };
+  return { type, originalCurrencyCode: '', originalAmount: '', ...chooseTarget(entry, target, ledger) };
 }
 
 /** Takes an earlier operation's note, category and account, and its amounts where none is typed yet. */
 export function followEarlier(entry: Entry, earlier: Operation, ledger: Ledger, mark: DecimalMark): Partial<Entry> {
-  const words = { note: earlier.note, categoryId: earlier.categoryId ?? '' };
-  const inUse = [earlier.accountId, earlier.targetAccountId].every(
-    (id) => !id || selectActiveAccounts(ledger).some((account) => account.id === id),
-  );
-  if (!inUse) return words;
-  if (entry.amount + entry.originalAmount === '') return { ...entryOf(earlier, mark), refund: entry.refund };
-  return {
-    ...words,
-    ...chooseAccount(entry, earlier.accountId, ledger),
-    ...chooseTarget(entry, earlier.targetAccountId ?? entry.targetAccountId, ledger),
-  };
+  const like = savedEntry(earlier, ledger, mark);
+  const { note, categoryId, refund, accountId, targetAccountId } = like;
+  const sides = earlier.type === 'transfer' ? (['accountId', 'targetAccountId'] as const) : (['accountId'] as const);
+  const active = sides.every((side) => selectActiveAccounts(ledger).some(({ id }) => id === like[side]));
+  if (active && entry.amount + entry.originalAmount === '') return { ...like, carried: true };
+  // A typed amount never changes its currency unasked.
+  const fits = active && sides.every((side) => codeOf(ledger, like[side]) === codeOf(ledger, entry[side]));
+  return { note, categoryId, refund, ...(fits && { accountId, targetAccountId }) };
 }

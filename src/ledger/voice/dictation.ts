@@ -1,6 +1,6 @@
 // What a transcript changes in the entry being typed.
 import { selectCategoryTree } from '../categoryTree';
-import { askedAmounts, type Entry } from '../entry/entry';
+import { askedAmounts, typeAmount, type Entry } from '../entry/entry';
 import type { Ledger } from '../ledger';
 import { currencyInfo, type CurrencyCode } from '../money/iso4217';
 import { asTyped, type DecimalMark } from '../money/parse';
@@ -36,7 +36,7 @@ export function dictate(
   if (!amount && !category && !note) return undefined;
   return {
     edits: {
-      ...(amount && { [field]: asTyped(amount, mark) }),
+      ...(amount && typeAmount(entry, field, asTyped(amount, mark), field)),
       ...(category && { categoryId: category.id, type: entry.refund ? entry.type : category.kind }),
       ...(note && { note: `${entry.note.trim()} ${note}`.trim() }),
     },

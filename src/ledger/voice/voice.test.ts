@@ -157,7 +157,11 @@ describe('filling an entry', () => {
     ['5 food', { type: 'transfer' }, { amount: '5', note: 'food' }],
     ['800 yen', { originalCurrencyCode: 'JPY' }, { originalAmount: '800' }],
     ['with Ann', { amount: '7', note: 'Lunch' }, { note: 'Lunch with Ann' }],
-  ])('“%s” on %j', (text, entry, edits) => expect(said(text, entry)).toEqual({ edits }));
+  ])('“%s” on %j', (text, entry, edits) => {
+    const before = { ...entryOf({ accountId: 'cash' }, '.'), ...entry };
+    const heard = said(text, entry);
+    expect([{ ...before, ...heard.edits }, heard.takenAs]).toEqual([{ ...before, ...edits }, undefined]);
+  });
 
   test('the amount takes the device’s decimal mark', () => expect(said('1.5', {}, ',').edits.amount).toBe('1,50'));
   test('naming another currency is pointed out', () => expect(said('$12').takenAs).toBe('EUR'));

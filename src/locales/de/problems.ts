@@ -4,6 +4,7 @@ export const problems: German['problems'] = {
   unexpected: 'Es wurde nichts geändert. Das Gerät meldet: %{reason}',
   atPlace: '%{place}: %{problem}',
   gone: 'Dieser Eintrag wurde inzwischen gelöscht.',
+  savedElsewhere: 'Das wurde inzwischen anderswo gespeichert oder geändert. Bitte schließen und erneut öffnen.',
   changedSince: 'Der Eintrag wurde inzwischen geändert, daher lässt sich das nicht rückgängig machen.',
   nameEmpty: 'Geben Sie einen Namen ein.',
   tooLong: 'Höchstens %{max} Zeichen sind möglich.',

@@ -2,6 +2,7 @@ export const problems = {
   unexpected: 'Nothing was changed. The device reported: %{reason}',
   atPlace: '%{place}: %{problem}',
   gone: 'This has been deleted in the meantime.',
+  savedElsewhere: 'This was saved or changed elsewhere in the meantime. Close it and open it again.',
   changedSince: 'This has been changed since, so it cannot be undone.',
   nameEmpty: 'Enter a name.',
   tooLong: 'Use at most %{max} characters.',

@@ -4,6 +4,7 @@ export const problems: Russian['problems'] = {
   unexpected: 'Ничего не изменено. Ответ устройства: %{reason}',
   atPlace: '%{place}: %{problem}',
   gone: 'Эта запись уже удалена.',
+  savedElsewhere: 'Эта запись уже сохранена или изменена в другом месте. Закройте её и откройте снова.',
   changedSince: 'Запись с тех пор изменилась, поэтому отменить действие нельзя.',
   nameEmpty: 'Введите название.',
   tooLong: 'Максимум символов: %{max}.',

@@ -11,16 +11,17 @@ import type { EntryForm } from './entryForm';
 export function AccountLine({ form: { values, errors, change } }: { form: EntryForm }): ReactNode {
   const transfer = values.type === 'transfer';
   const sideBySide = useWindowDimensions().fontScale <= 1.4;
+  const chooseSource = (id: string): void => {
+    const target = id === values.targetAccountId ? values.accountId : values.targetAccountId;
+    change({ ...chooseAccount(values, id, currentLedger()), ...chooseTarget(values, target, currentLedger()) });
+  };
   return (
     <View style={sideBySide && styles.line}>
       <AccountSelect
         label={t(transfer ? 'editor.sourceAccount' : 'common.account')}
         value={values.accountId}
         error={errors.accountId}
-        // Naming the target too clears its error, which is about the pair.
-        onChange={(id) =>
-          change({ ...chooseAccount(values, id, currentLedger()), targetAccountId: values.targetAccountId })
-        }
+        onChange={chooseSource}
         narrow={transfer}
         inRow={sideBySide}
         testID="account"

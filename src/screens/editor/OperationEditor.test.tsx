@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import App from '../../../App';
 import { tablesOf } from '../../ledger/ledger';
 import { account, category, tablesWith } from '../../ledger/testing/samples';
 import { launch } from '../../navigation/testing/launch';
@@ -59,4 +60,10 @@ test('a failed save keeps the form and says why', async () => {
   expect(await screen.findByTestId('error')).toHaveTextContent(/disk is full/);
   expect(screen.getByTestId('amount')).toHaveDisplayValue('30');
   expect(await stored()).toEqual([]);
+});
+
+test('the draft survives the system rebuilding the screen', async () => {
+  await screen.unmount();
+  await render(<App />);
+  expect(await screen.findByTestId('amount')).toHaveDisplayValue('30');
 });

@@ -55,16 +55,16 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
       t('editor.saved', { amount: showMoney(moneyOf(operation.amount, account.currencyCode)) }),
       impliedRateOffer(operation),
     );
-    if (!values.id) remember({ lastAccountId: account.id });
+    if (!values.id && values.type !== 'transfer') remember({ lastAccountId: account.id });
   };
   const saveThen = (next: () => void): Promise<void> =>
     form.submit(async () => {
-      announce(await store.run(saveDraft(shown, t('editor.feeNote'))));
+      announce(await store.run(saveDraft(shown, t('editor.feeNote')), resumed ? [] : [shown.newId]));
       next();
     });
   const startNext = (): void => {
     const request = { action: 'add', type: values.type, accountId: values.accountId } as const;
-    const next = { ...startDraft(request, '', currentLedger(), device), date: values.date };
+    const next = { ...startDraft(request, '', currentLedger(), device), date: values.date, adjustment: undefined };
     setUntouched(next);
     change(next);
   };
@@ -90,7 +90,7 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
       form={form}
       remarks={remarks}
       when={<DayLine {...form.bind('date')} />}
-      uncategorisable={saved?.adjustment && <Notice text={t('editor.adjustment')} />}
+      uncategorisable={values.adjustment && <Notice text={t('editor.adjustment')} />}
       chips={
         <>
           {saved && <SavedOperationChips operation={saved} onStart={leave} onDeleted={close} />}
@@ -102,7 +102,7 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
               testID="toggle-fee"
             />
           )}
-          {!saved?.adjustment && !recurs && (
+          {!values.adjustment && !recurs && (
             <Chip
               icon="repeat"
               label={t('templates.saveAs')}

@@ -41,14 +41,12 @@ export function SavedOperationChips({ operation, onStart, onDeleted }: Props): R
         />
       )}
       <Chip icon="trash-outline" label={t('common.delete')} onPress={remove} testID="editor-delete" />
-      {!operation.adjustment && (
-        <Chip
-          icon="copy-outline"
-          label={t('editor.copy')}
-          onPress={() => onStart({ action: 'copy', operation })}
-          testID="editor-copy"
-        />
-      )}
+      <Chip
+        icon="copy-outline"
+        label={t('editor.copy')}
+        onPress={() => onStart({ action: 'copy', operation })}
+        testID="editor-copy"
+      />
       {!operation.adjustment && operation.type === 'expense' && (
         <Chip
           icon="arrow-undo-outline"

@@ -11,12 +11,14 @@ let open = false;
 async function show(draft: Draft, resumed: boolean): Promise<void> {
   if (open) return;
   open = true;
-  const next = await present<DraftRequest>((close) => (
-    <OperationEditor draft={draft} resumed={resumed} close={close} />
+  const ended = await present<{ next?: DraftRequest }>((close) => (
+    <OperationEditor draft={draft} resumed={resumed} close={(next) => close({ next })} />
   ));
   open = false;
+  // Closed from outside, as when Android rebuilds the screen, the editor keeps its draft.
+  if (!ended) return;
   remember({ draft: null });
-  if (next) openEditor(next);
+  if (ended.next) openEditor(ended.next);
 }
 
 export function openEditor(request: DraftRequest): void {

@@ -1,8 +1,8 @@
 // Which of an entry's amounts the keypad types into.
 import { useRef, useState } from 'react';
-import type { Form } from '../../hooks/useForm';
-import type { AmountField, AskedAmount, Entry } from '../../ledger/entry/entry';
+import { typeAmount, type AmountField, type AskedAmount } from '../../ledger/entry/entry';
 import { afterKey, type Key } from '../../ledger/money/sum';
+import type { EntryForm } from './entryForm';
 
 export interface AmountKeys {
   active: AmountField;
@@ -12,7 +12,7 @@ export interface AmountKeys {
 }
 
 export function useAmountKeys(
-  { change }: Pick<Form<Entry>, 'change'>,
+  { values, change }: EntryForm,
   amounts: readonly [AskedAmount, ...AskedAmount[]],
 ): AmountKeys {
   const [first] = amounts;
@@ -27,7 +27,7 @@ export function useAmountKeys(
 
   const type = (field: AmountField, text: string): void => {
     typed.current = field + text;
-    change({ [field]: text, ...(field !== first.field && field !== 'fee' && { typedOver: true }) });
+    change(typeAmount(values, field, text, first.field));
   };
   return {
     active: active.field,

@@ -54,7 +54,8 @@ export function TemplateEditor({ initial, close }: Props): ReactNode {
 
   const save = async (): Promise<void> => {
     const command = saveTemplate(asShown(values, ledger, device.decimalMark));
-    const reachesBack = autoPost && schedule && schedule.nextDue < today;
+    // Moving a template to today can post a period that its old day has posted already.
+    const reachesBack = autoPost && schedule && (schedule.nextDue < today || (id && schedule.nextDue === today));
     if (reachesBack && !(await agreesToCatchUp(command))) return;
     const receipt = await store.run(command);
     const count = receipt.change.operations?.length ?? 0;

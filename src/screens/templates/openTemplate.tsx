@@ -12,7 +12,7 @@ function open(initial: Entry & ScheduleInput): void {
   void present((close) => <TemplateEditor initial={initial} close={close} />);
 }
 
-function monthlyFrom({ id, date, startedAt, ...entry }: Draft): Entry & ScheduleInput {
+function monthlyFrom({ id, date, ...entry }: Draft): Entry & ScheduleInput {
   return { ...entry, frequency: 'monthly', startDate: date, endDate: '', autoPost: true };
 }
 

@@ -56,3 +56,17 @@ test('two browser tabs that save at once both keep their change', async ({ page,
   await Promise.all([tap(page, 'form-save'), tap(second, 'form-save')]);
   for (const tab of [page, second]) await expect(reach(tab, 'accounts-total')).toHaveText('€82.00');
 });
+
+test('another ledger restores under a filtered list, and Undo brings the first back', async ({ page }) => {
+  const other = tablesWith({ accounts: [account('Yen', 'JPY', '0')], operations: [operation('800', 'yen')] }, 'JPY');
+  const cards = page.getByTestId(/^operation-/);
+  await openWith(page, cash);
+  await tap(page, 'filter-account', 'filter-choice-cash', 'filter-done');
+  await expect(cards).toContainText('€30.00');
+  await tap(page, 'tab-accounts', 'tab-reports', 'tab-more', 'more-backup');
+  await pickFile(page, 'restore-backup', await backupOf(other));
+  await tap(page, 'confirm', 'back', 'tab-operations');
+  await expect(cards).toContainText('¥800');
+  await tap(page, 'undo');
+  await expect(cards).toContainText('€30.00');
+});

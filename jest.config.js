@@ -1,5 +1,5 @@
 // The pure core runs once, on Node. Whatever touches React Native runs under both the Android and the iOS preset.
-const core = ['ledger', 'storage', 'styles', 'locales'].map((folder) => `<rootDir>/src/${folder}/`);
+const core = ['ledger', 'storage', 'services/sync', 'styles', 'locales'].map((folder) => `<rootDir>/src/${folder}/`);
 
 const compiled = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

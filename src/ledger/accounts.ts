@@ -78,6 +78,11 @@ function checkFreeName(ledger: Ledger, input: AccountInput): string {
   });
 }
 
+/** A replaced account hands its opening balance on, so that it is not counted twice if the old one comes back. */
+function emptied(account: Account): Account {
+  return { ...account, openingBalance: parseAmount('0', account.currencyCode, '.') };
+}
+
 /** The saved account is the first of the change's accounts. */
 export function saveAccount(input: AccountInput): Command {
   return (ledger, device) => {
@@ -108,7 +113,7 @@ export function saveAccount(input: AccountInput): Command {
       sortOrder: previous?.sortOrder ?? nextSortOrder(ledger.accounts),
     };
     return {
-      accounts: relabelled ? [account, tombstoneOf(relabelled, device)] : [account],
+      accounts: relabelled ? [account, tombstoneOf(emptied(relabelled), device)] : [account],
       currencies: currencyRecords(ledger, currencyCode, device),
       rates: checked.rate.rates,
     };

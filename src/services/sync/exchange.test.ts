@@ -1,4 +1,6 @@
-import { deleteAccount, selectAccounts } from '../../ledger/accounts';
+import { deleteAccount, saveAccount, selectAccounts } from '../../ledger/accounts';
+import { mergeCategory } from '../../ledger/categories';
+import { selectCategoryTree } from '../../ledger/categoryTree';
 import { tombstoneOf } from '../../ledger/command';
 import { selectReferenceCode, startLedger } from '../../ledger/currencies';
 import { deleteOperations, saveOperation } from '../../ledger/operations';
@@ -7,7 +9,7 @@ import { changeReference } from '../../ledger/referenceChange';
 import { overruling } from '../../ledger/sync/overrule';
 import { postDue } from '../../ledger/templates/posting';
 import { household, naiveBalances } from '../../ledger/testing/household';
-import { account, operation, STAMPS, tablesWith, TODAY, typedOperation } from '../../ledger/testing/samples';
+import { account, category, operation, STAMPS, tablesWith, TODAY, typedOperation } from '../../ledger/testing/samples';
 import { Unreachable } from '../drive/drive';
 import { SYNC_FILE } from './exchange';
 import { DAY_MS, SyncingPhone, World } from './testing/syncingPhone';
@@ -279,4 +281,24 @@ describe('after a restore', () => {
     await Promise.all([a.run(postDue), b.sync()]);
     expect(amounts(a, b)).toEqual(['500,500', '500,500']);
   });
+});
+
+test('what B logs in Café while A merges it into Food counts under Food on both', async () => {
+  const [a, b] = await twoPhones({ ...BARE, categories: [category('Food'), category('Café', { id: 'cafe' })] });
+  await a.run(mergeCategory('cafe', 'food'));
+  await b.run(saveOperation(typedOperation({ amount: '25', accountId: 'cash', categoryId: 'cafe' })));
+  await syncAll(a, b, a);
+  for (const { tables } of [a, b]) {
+    const [{ amount, categoryId }] = tables.operations;
+    expect([amount, selectCategoryTree(tables).resolve(categoryId).name]).toEqual(['25.00', 'Food']);
+  }
+});
+
+test('what B logs while A changes the account’s currency keeps its currency, and the opening balance counts once', async () => {
+  const [a, b] = await twoPhones(BARE);
+  await a.run(saveAccount({ ...CASH, currencyCode: 'USD' }));
+  await b.run(spend('7'));
+  await syncAll(a, b, a);
+  const shown = selectAccounts(a.ledger).map(({ currencyCode, openingBalance }) => `${openingBalance} ${currencyCode}`);
+  expect([shown.sort(), amounts(a)]).toEqual([['0.00 EUR', '100.00 USD'], ['7']]);
 });

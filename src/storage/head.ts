@@ -7,6 +7,8 @@ export const HEAD_KEY = 'ledger';
 export const PAGE_PREFIX = 'page/';
 
 const STORAGE_FORMAT = 1;
+/** On iOS a value of this length has a file that is replaced atomically. Shrinking below it takes two steps. */
+const OWN_FILE_LENGTH = 1025;
 
 /** `high` and `low` are the slots of the page's first and last record, and `live` counts those not deleted. */
 export type PageRef = readonly [serial: number, high: string, low: string, live: number, checksum: number];
@@ -40,7 +42,7 @@ export function generationsIn(keys: readonly string[]): string[] {
 
 /** `format checksum json`. */
 export function encodeHead(head: Head): string {
-  const json = JSON.stringify(head);
+  const json = JSON.stringify(head).padEnd(OWN_FILE_LENGTH);
   return `${STORAGE_FORMAT} ${checksum(json)} ${json}`;
 }
 

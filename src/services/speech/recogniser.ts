@@ -66,9 +66,12 @@ export async function listen({ locale, onDevice }: Recogniser, onWords: (words: 
     }),
   ];
   try {
-    // Whatever happens, `end` comes last.
+    // `end` comes last, except where iOS cannot create a recogniser at all.
     await new Promise((resolve) => {
-      subscriptions.push(speech.addListener('end', resolve));
+      subscriptions.push(
+        speech.addListener('end', resolve),
+        speech.addListener('error', ({ error }) => error === 'not-allowed' && resolve(null)),
+      );
       speech.start({ lang: locale, requiresOnDeviceRecognition: onDevice, interimResults: true, maxAlternatives: 1 });
     });
     return failure && !settled ? { failure } : { transcript };

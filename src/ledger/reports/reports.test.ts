@@ -5,13 +5,13 @@ import { amountText } from '../money/money';
 import { saveOperation } from '../operations';
 import { EVERY_KIND } from '../testing/everyKind';
 import { household } from '../testing/household';
-import { account, category, ledgerOf, operation, rate, TODAY, typedOperation } from '../testing/samples';
+import { account, category, ledgerOf, operation, rate, TODAY, typedOperation, unhurried } from '../testing/samples';
 import { reportByAccount } from './byAccount';
 import { operationsBehind, reportByCategory } from './byCategory';
 import { reportByMeter } from './byMeter';
 import { reportByMonth } from './byMonth';
 import { METERED, reading } from './testing/metered';
-import { warmPage } from './warmPage';
+import { warmLedger } from './warmLedger';
 
 const scope = (parts = {}, basis = 'current') => ({ filter: { ...NO_FILTER, ...parts }, basis, today: TODAY });
 const holding = (operations, rest = {}) => ledgerOf({ ...EVERY_KIND, operations, ...rest });
@@ -153,11 +153,11 @@ test('a report waits for its pages, and follows a save', async () => {
   }
 });
 
-test('once a page is warm, totals, reports and a search of notes read none of its amounts or notes', () => {
+test('once a page is warm, totals, reports and a search of notes read none of its amounts or notes', async () => {
   const read = jest.fn();
   const watched = (each) => new Proxy(each, { get: (_, key) => (read(key), each[key]) });
   const ledger = holding(EVERY_KIND.operations.map(watched));
-  warmPage(ledger, ledger.operations.pages[0]);
+  await warmLedger(ledger, unhurried);
   read.mockClear();
   expect(months({ ...ledger }, scope())).toHaveLength(2);
   expect(categories({ ...ledger }, scope())).toHaveLength(3);

@@ -47,9 +47,14 @@ export const selectCategoryTree = createSelector(
     }
 
     const live = alive([...ends.values()]).sort(bySortOrder);
-    const listed = live
-      .filter(({ id }) => !parents.has(id))
-      .flatMap((parent) => [parent, ...live.filter(({ id }) => parents.get(id) === parent)]);
+    const families = new Map(
+      live.flatMap((each) => (parents.has(each.id) ? [] : [[each, [each]] as [Category, Category[]]])),
+    );
+    for (const child of live) {
+      const parent = parents.get(child.id);
+      if (parent) families.get(parent)?.push(child);
+    }
+    const listed = [...families.values()].flat();
     return { listed, resolve, parentOf: ({ id }) => parents.get(id) };
   },
 );

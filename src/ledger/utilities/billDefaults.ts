@@ -1,6 +1,7 @@
 // What a new bill's form starts with.
 import { selectActiveAccounts } from '../accounts';
 import { selectCategoryTree } from '../categoryTree';
+import { commonCategoryId } from '../commonCategories';
 import type { Day } from '../days';
 import type { Ledger } from '../ledger';
 import type { Premises } from '../records';
@@ -23,10 +24,10 @@ export function suggestedPosting(
     accounts.find(({ id }) => id === expense?.accountId) ??
     accounts.find(({ currencyCode }) => currencyCode === payment?.cost.code) ??
     accounts[0];
-  const category = selectCategoryTree(ledger).resolve(expense?.categoryId);
+  const category = selectCategoryTree(ledger).resolve(expense ? expense.categoryId : commonCategoryId('utilities'));
   return {
     accountId: account?.id ?? '',
-    categoryId: category?.kind === 'expense' ? category.id : '',
+    categoryId: category?.kind === 'expense' && !category.deleted ? category.id : '',
     date: today,
     combined: !!expense && others.length === 0 && new Set(last?.lines.map((line) => line.meterId)).size > 1,
   };

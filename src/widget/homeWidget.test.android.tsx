@@ -2,17 +2,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppRegistry, NativeModules, PixelRatio } from 'react-native';
-import { expo } from '../../../app.json';
-import { todayOn } from '../../ledger/command';
-import { household } from '../../ledger/testing/household';
-import { account, operation, tablesWith, unhurried } from '../../ledger/testing/samples';
-import { launch } from '../../navigation/testing/launch';
-import { shelf } from '../../services/device/shelf';
-import { fakeFiles } from '../../services/files/testing/fakeFileSystem';
-import { protect, resetPhone } from '../../services/lock/testing/phone';
-import { preferences } from '../../services/preferences';
-import { device, store } from '../../services/store';
-import { DARK, LIGHT } from '../../styles/colors';
+import { expo } from '../../app.json';
+import { todayOn } from '../ledger/command';
+import { household } from '../ledger/testing/household';
+import { account, operation, tablesWith, unhurried } from '../ledger/testing/samples';
+import { launch } from '../navigation/testing/launch';
+import { shelf } from '../services/device/shelf';
+import { fakeFiles } from '../services/files/testing/fakeFileSystem';
+import { protect, resetPhone } from '../services/lock/testing/phone';
+import { preferences } from '../services/preferences';
+import { device, store } from '../services/store';
+import { DARK, LIGHT } from '../styles/colors';
 
 jest.mock('react-native-android-widget', () => {
   jest.requireActual('react-native').NativeModules.AndroidWidget ??= {
@@ -40,7 +40,7 @@ async function wake() {
   const register = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => undefined);
   let woken;
   jest.isolateModules(() => {
-    woken = { ...jest.requireActual('../homeWidget'), ...jest.requireActual('../../services/store') };
+    woken = { ...jest.requireActual('./homeWidget'), ...jest.requireActual('../services/store') };
   });
   woken.homeWidget.register();
   await register.mock.lastCall[1]()({

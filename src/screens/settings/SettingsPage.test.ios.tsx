@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { account, tablesWith } from '../../../ledger/testing/samples';
-import { launch } from '../../../navigation/testing/launch';
+import { account, tablesWith } from '../../ledger/testing/samples';
+import { launch } from '../../navigation/testing/launch';
 
 jest.mock('react-native-android-widget', () => {
   throw new Error('The widget library was imported on iOS');

@@ -11,7 +11,7 @@ import { FittedFigure } from './FittedFigure';
 const BESIDE = 2 * (SPACE.l + SIZE.touch);
 
 interface Props {
-  /** For a screen whose notice of missing rates may be about other figures. */
+  /** For a screen whose notice of missing rates scrolls out of view. */
   namesMissing?: boolean;
   testID?: string;
 }

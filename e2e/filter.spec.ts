@@ -53,3 +53,21 @@ test('totals name a currency that they leave out', async ({ page }) => {
   await expect(reach(page, `day-${TODAY}`)).toContainText('Without USD');
   await inspect(page, 'filter-missing-rate');
 });
+
+test('on a slow phone, a tap straight after clearing the search does not break the list', async ({ page }) => {
+  await openWith(page, EVERY_KIND);
+  const browser = await page.context().newCDPSession(page);
+  for (const turns of [1, 2, 3]) {
+    await reach(page, 'search').fill('market');
+    await expectListed(page, ['market']);
+    await browser.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+    await page.evaluate(async (count) => {
+      document.querySelector('[data-testid="filter-clear"]').click();
+      for (let turn = 0; turn < count; turn++) await scheduler.postTask(() => undefined);
+      document.querySelector('[data-testid="select-start"]').click();
+    }, turns);
+    await browser.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+    await expect(reach(page, 'operation-coffee')).toBeVisible();
+    await tap(page, 'select-stop');
+  }
+});

@@ -1,4 +1,5 @@
-import { account, tablesWith } from '../src/ledger/testing/samples';
+import { RANKS } from '../src/ledger/templates/occurrence';
+import { account, operation, tablesWith } from '../src/ledger/testing/samples';
 import { expect, inspect, openWith, reach, tap, test } from './support/app';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -71,4 +72,13 @@ test('with reduced motion, nothing is drawn on its way to its place', async ({ p
   expect(['', 'scale(1)', 'scale(1.15)', 'translateY(32px)', 'translateY(0px)']).toEqual(
     expect.arrayContaining(transforms),
   );
+});
+
+test('a posting withdrawn by a sync is listed under its reason, not under a date', async ({ page }) => {
+  await openWith(page, {
+    ...cash,
+    operations: [operation('5.00', 'cash', { deleted: true, updatedAt: RANKS.withdrawn })],
+  });
+  await tap(page, 'open-deleted');
+  await expect(page.getByRole('heading', { name: 'Posted after their template was stopped' })).toBeVisible();
 });

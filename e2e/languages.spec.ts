@@ -5,6 +5,8 @@ const USERS = [
   {
     locale: 'de-DE',
     code: 'EUR',
+    search: 'euro',
+    currency: 'Euro',
     account: 'Girokonto',
     category: 'Einkäufe',
     typed: '2.480,75',
@@ -16,6 +18,8 @@ const USERS = [
   {
     locale: 'ru-RU',
     code: 'RUB',
+    search: 'рубль',
+    currency: 'Российский рубль',
     account: 'Карта',
     category: 'Продукты',
     typed: '2 480,75',
@@ -26,13 +30,14 @@ const USERS = [
   },
 ];
 
-for (const { locale, code, account, category, typed, today, balance, month, count } of USERS) {
+for (const { locale, code, search, currency, account, category, typed, today, balance, month, count } of USERS) {
   test.describe(locale, () => {
     test.use({ locale });
 
     test('a new user logs an expense in their own language and number style', async ({ page }) => {
       await openApp(page);
-      await expect(reach(page, `currency-${code}`)).toBeVisible();
+      await reach(page, 'currency-search').fill(search);
+      await expect(reach(page, `currency-${code}`)).toContainText(currency);
       await expect(page.locator('html')).toHaveAttribute('lang', locale.slice(0, 2));
       await tap(page, `currency-${code}`, 'add-operation', 'account-create');
       await reach(page, 'account-name').fill(account);

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { themed } from '../context/Palette';
 import { searchCurrencies, type CurrencyCode } from '../ledger/money/iso4217';
+import { currencyName } from '../services/currencyName';
 import { t } from '../services/texts';
 import { RADIUS, SPACE } from '../styles/tokens';
 import { EmptyState } from './EmptyState';
@@ -26,15 +27,15 @@ export function CurrencySearch({ suggested, chosen, onPick }: Props): ReactNode 
     <View style={styles.box}>
       <SearchBox label={t('common.searchCurrencies')} value={query} onChange={setQuery} testID="currency-search" />
       <FlatList
-        data={searchCurrencies(query, suggested)}
+        data={searchCurrencies(query, suggested, currencyName)}
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"
         windowSize={3}
         contentContainerStyle={styles.list}
         ListEmptyComponent={<EmptyState icon="search" title={t('common.noCurrency')} />}
-        renderItem={({ item: { code, name, symbol } }) => (
+        renderItem={({ item: { code, symbol } }) => (
           <Touch
-            label={[symbol, code, name]}
+            label={[symbol, code, currencyName(code)]}
             onPress={() => onPick(code)}
             testID={`currency-${code}`}
             style={[styles.row, code === chosen && styles.chosen]}
@@ -45,7 +46,7 @@ export function CurrencySearch({ suggested, chosen, onPick }: Props): ReactNode 
             <View style={styles.texts}>
               <Words variant="bodyStrong">{code}</Words>
               <Words variant="label" tone="muted">
-                {name}
+                {currencyName(code)}
               </Words>
             </View>
             {code === chosen && <Icon name="checkmark-circle" tone="accent" />}

@@ -16,6 +16,9 @@ export const SIZE = {
   pageClearance: 80,
 } as const;
 
+/** For a letter that a font lacks, a phone takes its own font, but a browser takes a serif unless told. */
+const FALLBACK = process.env.EXPO_OS === 'web' ? ', System' : '';
+
 /** K2D lacks Cyrillic and most Greek, so what users type never takes the `figure` variants. */
 export const TYPE = {
   caption: { fontSize: 12 },
@@ -26,11 +29,11 @@ export const TYPE = {
   heading: { fontSize: 18, fontWeight: '600' },
   title: { fontSize: 20, fontWeight: '600' },
   display: { fontSize: 24, fontWeight: '700' },
-  figureSmall: { fontSize: 14, fontFamily: 'K2D_400Regular' },
-  figure: { fontSize: 16, fontFamily: 'K2D_600SemiBold' },
-  figureLarge: { fontSize: 20, fontFamily: 'K2D_600SemiBold' },
-  figureTotal: { fontSize: 24, fontFamily: 'K2D_600SemiBold' },
-  figureHero: { fontSize: 32, fontFamily: 'K2D_600SemiBold' },
+  figureSmall: { fontSize: 14, fontFamily: `K2D_400Regular${FALLBACK}` },
+  figure: { fontSize: 16, fontFamily: `K2D_600SemiBold${FALLBACK}` },
+  figureLarge: { fontSize: 20, fontFamily: `K2D_600SemiBold${FALLBACK}` },
+  figureTotal: { fontSize: 24, fontFamily: `K2D_600SemiBold${FALLBACK}` },
+  figureHero: { fontSize: 32, fontFamily: `K2D_600SemiBold${FALLBACK}` },
 } as const;
 
 /** The width of an amount's digits and separators, on average, as a share of the font size. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldBinding } from '../../hooks/useForm';
 import { selectCurrencyCodes } from '../../ledger/currencies';
-import { currencyInfo, type CurrencyCode } from '../../ledger/money/iso4217';
+import type { CurrencyCode } from '../../ledger/money/iso4217';
+import { currencyName } from '../../services/currencyName';
 import { currentLedger } from '../../services/store';
 import { CurrencySearch } from '../CurrencySearch';
 import { Sheet } from '../overlay/Sheet';
@@ -25,7 +26,7 @@ export function CurrencyField({
   testID,
   ...field
 }: FieldProps & FieldBinding<CurrencyCode>): ReactNode {
-  const text = `${value} · ${currencyInfo(value).name}`;
+  const text = `${value} · ${currencyName(value)}`;
   const open = async (): Promise<void> => {
     const code = await askForCurrency(field.label, value);
     if (code && code !== value) onChange(code);

@@ -44,10 +44,14 @@ export function currencyInfo(code: CurrencyCode): CurrencyInfo {
 }
 
 /** Currencies whose code, name or symbol holds the query: an exact code first, then the `suggested` in their order. */
-export function searchCurrencies(query: string, suggested: readonly CurrencyCode[]): CurrencyInfo[] {
+export function searchCurrencies(
+  query: string,
+  suggested: readonly CurrencyCode[],
+  localName: (code: CurrencyCode) => string = () => '',
+): CurrencyInfo[] {
   const wanted = fold(query.trim());
   const first = [wanted.toUpperCase(), ...suggested, 'USD', 'EUR', 'GBP'].flatMap((code) => byCode.get(code) ?? []);
   return [...new Set([...first, ...catalogue])].filter(({ code, name, symbol }) =>
-    fold(`${code} ${name} ${symbol}`).includes(wanted),
+    fold(`${code} ${name} ${localName(code)} ${symbol}`).includes(wanted),
   );
 }

@@ -4,10 +4,7 @@ import { derivedId } from '../command';
 import type { Day } from '../days';
 import { decimalText, fractionOf, minus, plus, type DecimalText } from '../money/fraction';
 import { compareText } from '../ordering';
-import { alive, type MeterUnit, type Reading, type Tables } from '../records';
-
-/** A unit as it is shown. */
-export const UNIT_TEXT: Readonly<Record<MeterUnit, string>> = { kWh: 'kWh', m3: 'm³' };
+import { alive, type Reading, type Tables } from '../records';
 
 export interface Interval {
   readonly from: Reading;

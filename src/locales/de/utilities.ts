@@ -3,6 +3,7 @@ import type { German } from '../keys';
 export const utilities: German['utilities'] = {
   utility: 'Sparte',
   kinds: { electricity: 'Strom', water: 'Wasser', gas: 'Gas' },
+  units: { kWh: 'kWh', m3: 'm³' },
   nameTaken: '„%{name}“ ist schon vergeben. Wählen Sie einen anderen Namen.',
   deleteTitle: '„%{name}“ löschen?',
   deleted: '„%{name}“ gelöscht',

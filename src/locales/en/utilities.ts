@@ -1,6 +1,7 @@
 export const utilities = {
   utility: 'Utility',
   kinds: { electricity: 'Electricity', water: 'Water', gas: 'Gas' },
+  units: { kWh: 'kWh', m3: 'm³' },
   nameTaken: '“%{name}” is taken. Choose another name.',
   deleteTitle: 'Delete “%{name}”?',
   deleted: 'Deleted “%{name}”',

@@ -3,6 +3,7 @@ import type { Russian } from '../keys';
 export const utilities: Russian['utilities'] = {
   utility: 'Услуга',
   kinds: { electricity: 'Свет', water: 'Вода', gas: 'Газ' },
+  units: { kWh: 'кВт·ч', m3: 'м³' },
   nameTaken: 'Название «%{name}» занято. Выберите другое.',
   deleteTitle: 'Удалить «%{name}»?',
   deleted: 'Удалено: «%{name}»',

@@ -2,8 +2,8 @@
 import { askForCurrency } from '../../components/form/CurrencyField';
 import { askToChoose } from '../../components/overlay/ask';
 import type { Question } from '../../ledger/csv/questions';
-import { currencyInfo } from '../../ledger/money/iso4217';
 import { asTyped } from '../../ledger/money/parse';
+import { currencyName } from '../../services/currencyName';
 import { numberStyle, showDay } from '../../services/locale';
 import { t } from '../../services/texts';
 
@@ -68,7 +68,7 @@ export async function askAboutFile(question: Question): Promise<string | undefin
           value: code,
           icon: 'cash-outline',
           label: code,
-          detail: currencyInfo(code).name,
+          detail: currencyName(code),
         })),
       );
     }

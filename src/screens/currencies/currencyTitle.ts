@@ -1,6 +1,7 @@
 // How a currency is named in a list or a heading.
-import { currencyInfo, type CurrencyCode } from '../../ledger/money/iso4217';
+import type { CurrencyCode } from '../../ledger/money/iso4217';
+import { currencyName } from '../../services/currencyName';
 
 export function currencyTitle(code: CurrencyCode): string {
-  return `${code} · ${currencyInfo(code).name}`;
+  return `${code} · ${currencyName(code)}`;
 }

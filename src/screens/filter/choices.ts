@@ -5,8 +5,8 @@ import { selectAccounts } from '../../ledger/accounts';
 import { selectCategoryTree } from '../../ledger/categoryTree';
 import { UNCATEGORISED } from '../../ledger/filter/filter';
 import type { Ledger } from '../../ledger/ledger';
-import { currencyInfo } from '../../ledger/money/iso4217';
 import { CATEGORY_KINDS } from '../../ledger/records';
+import { currencyName } from '../../services/currencyName';
 import { t } from '../../services/texts';
 import { SWATCHES } from '../../styles/colors';
 
@@ -54,7 +54,7 @@ export const SELECT_CHOICES: Record<ListPart, (ledger: Ledger) => readonly Choic
     [...new Set(accounts.map((account) => account.currencyCode))].map((code) => ({
       value: code,
       label: code,
-      detail: currencyInfo(code).name,
+      detail: currencyName(code),
     })),
   ),
 };

@@ -5,7 +5,6 @@ import { Notice } from '../../components/Notice';
 import { useColors } from '../../context/Palette';
 import { isFiltering } from '../../ledger/filter/filter';
 import { reportByMeter } from '../../ledger/reports/byMeter';
-import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { showDay } from '../../services/locale';
 import { t } from '../../services/texts';
 import { SPACE } from '../../styles/tokens';
@@ -70,7 +69,10 @@ export function MetersView({ ledger, scope }: ReportViewProps): ReactNode {
           text={t('reports.meters.backwards', { days: backwards.map((day) => showDay(day)).join('; ') })}
         />
       )}
-      <ChartCard title={t('reports.meters.title', { meter: meter.name, unit: UNIT_TEXT[meter.unit] })} data={chart} />
+      <ChartCard
+        title={t('reports.meters.title', { meter: meter.name, unit: t(`utilities.units.${meter.unit}`) })}
+        data={chart}
+      />
       <TableHeading kind="meters" csvRows={() => meterCsv(report)} />
       <FigureTable table={meterTable(report)} />
     </>

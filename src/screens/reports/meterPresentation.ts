@@ -3,14 +3,15 @@ import type { ChartData } from '../../components/chart/series';
 import type { CsvRow } from '../../ledger/csv/write';
 import type { Meter } from '../../ledger/records';
 import type { MeterReport, Usage } from '../../ledger/reports/byMeter';
-import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { showDay, showNumber } from '../../services/locale';
 import { t } from '../../services/texts';
 import { showPeriod, showQuantity } from '../utilities/figures';
 import { withUnit, type Table } from './presentation';
 
 function headingsOf({ unit }: Meter): string[] {
-  return [t('reports.meters.used'), t('reports.meters.perDay')].map((heading) => withUnit(heading, UNIT_TEXT[unit]));
+  return [t('reports.meters.used'), t('reports.meters.perDay')].map((heading) =>
+    withUnit(heading, t(`utilities.units.${unit}`)),
+  );
 }
 
 export function meterChart({ meter, rows }: MeterReport, color: string): ChartData {

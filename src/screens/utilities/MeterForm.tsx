@@ -6,7 +6,6 @@ import { TextField } from '../../components/form/TextField';
 import { present, type Close } from '../../components/overlay/stack';
 import { useForm } from '../../hooks/useForm';
 import type { Meter } from '../../ledger/records';
-import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { deleteMeter, saveMeter, UNITS_OF, type MeterInput } from '../../ledger/utilities/premises';
 import { store } from '../../services/store';
 import { t } from '../../services/texts';
@@ -60,7 +59,7 @@ function MeterForm({ premisesId, meter, close }: Props): ReactNode {
         <Field label={t('utilities.meter.unit')}>
           <Segments
             label={t('utilities.meter.unit')}
-            options={units.map((value) => ({ value, label: UNIT_TEXT[value] }))}
+            options={units.map((value) => ({ value, label: t(`utilities.units.${value}`) }))}
             {...form.bind('unit')}
             testID="meter-unit"
           />

@@ -15,7 +15,7 @@ import type { DecimalText } from '../../ledger/money/fraction';
 import { asTyped } from '../../ledger/money/parse';
 import type { Meter, Reading } from '../../ledger/records';
 import { attempt, Refusal } from '../../ledger/refusal';
-import { intervalBetween, UNIT_TEXT } from '../../ledger/utilities/consumption';
+import { intervalBetween } from '../../ledger/utilities/consumption';
 import { deleteReading, neighboursOf, saveReading, type ReadingInput } from '../../ledger/utilities/readings';
 import { showDay } from '../../services/locale';
 import { device, store } from '../../services/store';
@@ -85,7 +85,7 @@ function ReadingForm({ meter, reading, close }: Props): ReactNode {
       onSave={save}
     >
       <DecimalField
-        label={t('utilities.reading.value', { unit: UNIT_TEXT[meter.unit] })}
+        label={t('utilities.reading.value', { unit: t(`utilities.units.${meter.unit}`) })}
         autoFocus={!reading}
         show={show}
         {...form.bind('value')}

@@ -3,12 +3,11 @@ import type { Day } from '../../ledger/days';
 import { fixedText, fractionOf, roundTo, type DecimalText } from '../../ledger/money/fraction';
 import { currencyInfo, type CurrencyCode } from '../../ledger/money/iso4217';
 import type { MeterUnit } from '../../ledger/records';
-import { UNIT_TEXT } from '../../ledger/utilities/consumption';
 import { showDay, showNumber } from '../../services/locale';
 import { t } from '../../services/texts';
 
 export function showQuantity(value: DecimalText, unit: MeterUnit): string {
-  return `${showNumber(value)}\u00a0${UNIT_TEXT[unit]}`;
+  return `${showNumber(value)}\u00a0${t(`utilities.units.${unit}`)}`;
 }
 
 /** A price may be finer than its currency's minor unit, so it is not `Money`. It never shows fewer decimals. */

@@ -1,3 +1,4 @@
+import { household } from '../src/ledger/testing/household';
 import { account, operation, tablesWith } from '../src/ledger/testing/samples';
 import { backupOf, expect, inspect, openApp, openWith, pickFile, reach, tap, test } from './support/app';
 
@@ -69,4 +70,11 @@ test('another ledger restores under a filtered list, and Undo brings the first b
   await expect(cards).toContainText('¥800');
   await tap(page, 'undo');
   await expect(cards).toContainText('€30.00');
+});
+
+test('the list draws no more cards while a page covers it', async ({ page }) => {
+  await openWith(page, household({ operations: 300 }));
+  await tap(page, 'tab-more', 'more-backup');
+  await inspect(page, 'page-over-list');
+  expect(await page.getByTestId(/^operation-/).count()).toBeLessThan(30);
 });

@@ -1,12 +1,11 @@
 // Drives the app as a user does. Every test fails on an uncaught error or on a request that leaves this machine.
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
-import { DEFAULT_PREFERENCES } from '../../src/ledger/backup/shapes';
-import { writeBackup } from '../../src/ledger/backup/write';
+import { backupOf } from '../../src/ledger/backup/testing/damage';
 import type { Tables } from '../../src/ledger/records';
-import { STAMPS, TODAY, unhurried } from '../../src/ledger/testing/samples';
+import { TODAY } from '../../src/ledger/testing/samples';
 
-export { expect };
+export { backupOf, expect };
 
 export const test = base.extend({
   page: async ({ page }, run) => {
@@ -22,10 +21,6 @@ export const test = base.extend({
 export async function openApp(page: Page) {
   await page.clock.setSystemTime(`${TODAY}T11:00:00Z`);
   await page.goto('/');
-}
-
-export function backupOf(tables: Tables) {
-  return writeBackup({ exportedAt: STAMPS.updatedAt, tables, preferences: DEFAULT_PREFERENCES }, unhurried);
 }
 
 /** The one with this test id that a user can reach: not on a hidden tab, and not under a sheet. */

@@ -23,6 +23,7 @@ import { ReadingsPage } from '../screens/utilities/ReadingsPage';
 import { TariffsPage } from '../screens/utilities/TariffsPage';
 import { UtilitiesTab } from '../screens/utilities/UtilitiesTab';
 import { FloatingTabBar } from './FloatingTabBar';
+import { stacking } from './stacking';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<Routes>();
@@ -46,7 +47,7 @@ export function Navigation(): ReactNode {
       theme={useColors().dark ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator {...stacking}>
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="statement" component={StatementPage} />
         <Stack.Screen name="premises" component={PremisesPage} />

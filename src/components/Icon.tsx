@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from '../context/Palette';
 import type { Tone } from '../styles/colors';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Decoration: screen readers skip it, so the control around it carries the label. */
-export function Icon({ name, size = 24, tone = 'text', color }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, tone = 'text', color }: Props): ReactNode {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
-}
+});

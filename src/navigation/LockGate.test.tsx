@@ -19,9 +19,6 @@ import { launch } from './testing/launch';
 import { listenersOf } from './testing/listeners';
 
 jest.mock('../services/files/pickText');
-jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { dismiss: jest.fn(() => Promise.reject(new Error('stopped'))) },
-}));
 
 const cash = tablesWith({ accounts: [account('Cash', 'EUR', '100.00')] });
 const hidePreview = Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync;

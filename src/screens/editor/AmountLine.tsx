@@ -64,7 +64,8 @@ export function AmountLine({
           inputMode="none"
           autoFocus={active}
           autoCorrect={false}
-          selectTextOnFocus
+          // A browser selects a moment after the focus, which would swallow a first digit typed at once.
+          selectTextOnFocus={text !== ''}
           maxFontSizeMultiplier={Math.max(1, FIELD_WIDTH / ((text.length || 1) * FIGURE_WIDTH * size.fontSize))}
           onFocus={onFocus}
           onChangeText={onChange}

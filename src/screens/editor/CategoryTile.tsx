@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, iconOr } from '../../components/Icon';
 import { Touch } from '../../components/Touch';
@@ -12,10 +12,15 @@ interface Props {
   category: Category;
   chosen: boolean;
   columns: number;
-  onPress: () => void;
+  onPress: (id: string) => void;
 }
 
-export function CategoryTile({ category: { id, name, color, icon }, chosen, columns, onPress }: Props): ReactNode {
+export const CategoryTile = memo(function CategoryTile({
+  category: { id, name, color, icon },
+  chosen,
+  columns,
+  onPress,
+}: Props): ReactNode {
   const colors = useColors();
   const ink = chosen ? inkOn(color) : undefined;
   return (
@@ -23,7 +28,7 @@ export function CategoryTile({ category: { id, name, color, icon }, chosen, colu
       role="radio"
       label={name}
       aria-checked={chosen}
-      onPress={onPress}
+      onPress={() => onPress(id)}
       testID={`category-chip-${id}`}
       style={[styles.cell, { width: `${100 / columns}%` }]}
     >
@@ -33,13 +38,19 @@ export function CategoryTile({ category: { id, name, color, icon }, chosen, colu
           size={20}
           color={ink ?? readableShade(colors, color)}
         />
-        <Words variant="caption" numberOfLines={1} style={[styles.name, { color: ink ?? colors.text }]}>
+        <Words
+          variant="caption"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
+          style={[styles.name, { color: ink ?? colors.text }]}
+        >
           {name}
         </Words>
       </View>
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { padding: 2 },

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Words } from '../../components/Words';
 import { themed } from '../../context/Palette';
 import { useLedger } from '../../hooks/useLedger';
+import { useSteady } from '../../hooks/useSteady';
 import { rankCategories } from '../../ledger/entry/habits';
 import type { CategoryKind, Operation } from '../../ledger/records';
 import { currentLedger } from '../../services/store';
@@ -30,7 +31,8 @@ export function CategoryTiles({ form: { values, errors, change }, kind, recent }
   const styles = useStyles();
   const categories = useLedger((ledger) => ledger.categories);
   const ranked = useMemo(() => rankCategories({ categories }, recent, kind), [categories, recent, kind]);
-  const choice = useCategoryChoice(kind, values.categoryId, (categoryId) => change({ categoryId }));
+  const choose = useSteady((categoryId: string) => change({ categoryId }));
+  const choice = useCategoryChoice(kind, values.categoryId, choose);
   const columns = useWindowDimensions().fontScale > 1.4 ? 2 : 4;
   const rare = ranked.slice(SHOWN).filter(({ id }) => id === choice.value);
   const shown = [...ranked.slice(0, SHOWN - rare.length), ...rare];
@@ -68,7 +70,7 @@ export function CategoryTiles({ form: { values, errors, change }, kind, recent }
                 category={category}
                 columns={columns}
                 chosen={category.id === choice.value}
-                onPress={() => choice.onChange(category.id)}
+                onPress={choose}
               />
             ))}
           </View>

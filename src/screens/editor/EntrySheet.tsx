@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { askForCurrency } from '../../components/form/CurrencyField';
@@ -123,7 +123,11 @@ export function EntrySheet({
               active={asked.field === keys.active}
               alone={!second}
               error={errors[asked.field]}
-              onFocus={() => keys.focus(asked.field)}
+              onFocus={() => {
+                keys.focus(asked.field);
+                // Android leaves the note's keyboard up, which would hide the keypad.
+                if (typingText) Keyboard.dismiss();
+              }}
               onChange={(text) => keys.type(asked.field, text)}
               onSubmit={onSave}
             />

@@ -3,13 +3,15 @@ import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react
 import { Icon } from '../../components/Icon';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';
-import { themed, useColors } from '../../context/Palette';
+import { useColors } from '../../context/Palette';
+import { useSteady } from '../../hooks/useSteady';
 import type { Key } from '../../ledger/money/sum';
 import { nudge } from '../../services/haptics';
-import { device } from '../../services/store';
 import { t } from '../../services/texts';
 import type { Tone } from '../../styles/colors';
-import { RADIUS, SIZE, SPACE } from '../../styles/tokens';
+import { SIZE } from '../../styles/tokens';
+import { DigitKeys } from './DigitKeys';
+import { MAX_GROWTH, useKeyStyles } from './keyStyles';
 
 interface Props {
   tone: Tone;
@@ -19,59 +21,21 @@ interface Props {
   onSaveAndNext?: () => void;
 }
 
-const ROWS: readonly (readonly Key[])[] = [
-  ['7', '8', '9', '÷'],
-  ['4', '5', '6', '×'],
-  ['1', '2', '3', '−'],
-  [device.decimalMark, '0', '00', '+'],
-];
-const NAMES: Partial<Record<Key, 'point' | 'divide' | 'times' | 'minus' | 'plus'>> = {
-  '.': 'point',
-  ',': 'point',
-  '÷': 'divide',
-  '×': 'times',
-  '−': 'minus',
-  '+': 'plus',
-};
-/** Keys keep their places at any text size, so their labels grow only this much. */
-const MAX_GROWTH = 1.15;
 const TALL_SCREEN = 780;
 
 /** The editor's own keypad, with Save under the thumb that pressed the add button. */
 export function Keypad({ tone, busy, onKey, onSave, onSaveAndNext }: Props): ReactNode {
-  const styles = useStyles();
+  const styles = useKeyStyles();
   const fill = { backgroundColor: useColors()[tone] };
   const oneRow = { minHeight: useWindowDimensions().height >= TALL_SCREEN ? 54 : SIZE.touch };
-  const press = (key: Key): void => {
+  const press = useSteady((key: Key) => {
     nudge();
     onKey(key);
-  };
-  const keyButton = (key: Key, style: StyleProp<ViewStyle>): ReactNode => {
-    const name = NAMES[key];
-    return (
-      <Touch
-        key={key}
-        label={name ? t(`editor.keys.${name}`) : key}
-        onPress={() => press(key)}
-        testID={`key-${name ?? key}`}
-        style={[styles.key, styles.grow, oneRow, style]}
-      >
-        <Words variant="figureTotal" tone={name && name !== 'point' ? tone : 'text'} maxFontSizeMultiplier={MAX_GROWTH}>
-          {key}
-        </Words>
-      </Touch>
-    );
-  };
+  });
   return (
     // A mouse click on a key must leave the focus in the amount, where the keyboard types.
     <View onPointerDown={(event) => event.preventDefault()} style={styles.row}>
-      <View style={styles.digits}>
-        {ROWS.map((row) => (
-          <View key={row[0]} style={styles.row}>
-            {row.map((key, column) => keyButton(key, column === 3 && styles.operator))}
-          </View>
-        ))}
-      </View>
+      <DigitKeys tone={tone} minHeight={oneRow.minHeight} onKey={press} />
       <View style={styles.side}>
         <Touch
           label={t('editor.keys.erase')}
@@ -111,13 +75,3 @@ export function Keypad({ tone, busy, onKey, onSave, onSaveAndNext }: Props): Rea
     </View>
   );
 }
-
-const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', gap: SPACE.xs },
-  digits: { flex: 1, gap: SPACE.xs },
-  side: { width: 88, gap: SPACE.xs },
-  key: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card, backgroundColor: colors.well },
-  grow: { flex: 1 },
-  operator: { flex: 0.8 },
-  outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.panel },
-}));

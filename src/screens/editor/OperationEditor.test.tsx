@@ -10,12 +10,6 @@ import { shelf } from '../../services/device/shelf';
 import { device } from '../../services/store';
 import { LedgerStore } from '../../storage/ledgerStore';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function press(...testIds) {
   for (const testId of testIds) await fireEvent.press(await screen.findByTestId(testId));
 }

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { noteTap } from '../services/quiet';
 import { SIZE } from '../styles/tokens';
 
 type Props = Omit<PressableProps, 'style' | 'children'> & {
@@ -26,7 +27,10 @@ export function Touch({ label, style, role = 'button', onPress, onLongPress, ...
       {...rest}
       {...holding}
       role={role}
-      onPress={(event) => void onPress?.(event)}
+      onPress={(event) => {
+        noteTap();
+        onPress?.(event);
+      }}
       aria-label={[label].flat().filter(Boolean).join(', ')}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />

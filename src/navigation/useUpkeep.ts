@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useLedger } from '../hooks/useLedger';
 import { useToday } from '../hooks/useToday';
-import { breathe } from '../ledger/pace';
 import { warmLedger } from '../ledger/reports/warmLedger';
 import { resumeDraft } from '../screens/editor/openEditor';
 import { postOrShowFailure } from '../screens/templates/autoPosting';
 import { keepDailyBackup } from '../services/backups/automatic';
+import { whenQuiet } from '../services/quiet';
 import { currentLedger, store } from '../services/store';
 
 /** Long enough for the entry that the user opened the app to make. */
@@ -30,12 +30,12 @@ export function useUpkeep(): void {
     return () => subscription.remove();
   }, []);
   useEffect(() => {
-    const work = complete ? () => store.tidy().then(keepDailyBackup) : () => store.whole();
+    const work = complete ? () => store.tidy().then(keepDailyBackup) : () => store.whole(whenQuiet);
     const timer = setTimeout(() => work().catch(ignore), complete ? QUIET_AFTER_MS : 0);
     return () => clearTimeout(timer);
   }, [complete, today]);
   // The cached sums depend on the accounts and categories.
   useEffect(() => {
-    if (complete) warmLedger(currentLedger(), breathe).catch(ignore);
+    if (complete) warmLedger(currentLedger(), whenQuiet).catch(ignore);
   }, [complete, accounts, categories]);
 }

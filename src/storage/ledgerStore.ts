@@ -20,7 +20,9 @@ export interface LedgerState {
 
 /** A file that says a ledger exists, since the key-value store may wipe itself when it is damaged. */
 const MARKER = 'ledger-exists';
-const PAGES_PER_SLICE = 4;
+const PAGES_PER_SLICE = 8;
+/** About one frame's work on a phone. */
+const BACKGROUND_PAGES_PER_SLICE = 2;
 
 export class LedgerStore {
   readonly state: StoreApi<LedgerState> = createStore<LedgerState>(() => ({ status: 'opening', ledger: EMPTY_LEDGER }));
@@ -44,18 +46,21 @@ export class LedgerStore {
     return this.withVolume(async () => undefined).catch(() => undefined);
   }
 
-  /** The ledger with every page. They load in short slices, between which saves take their turn. */
-  async whole(): Promise<Ledger> {
+  /**
+   * The ledger with every page. They load in short slices, between which saves take their turn.
+   * With a `pause` of its own the loading is background work, in shorter slices.
+   */
+  async whole(pause?: () => Promise<void>): Promise<Ledger> {
     for (let slice = 1; ; slice++) {
       const ledger = await this.withVolume(async (volume) => {
-        await volume.loadMore(PAGES_PER_SLICE);
+        await volume.loadMore(pause ? BACKGROUND_PAGES_PER_SLICE : PAGES_PER_SLICE);
         if (volume.complete) return this.publish(volume);
         // After 1, 4, 16… slices: recent periods get their figures early, and screens redraw only a few times.
         if (Math.log2(slice) % 2 === 0) this.publish(volume);
         return undefined;
       });
       if (ledger) return ledger;
-      await breathe();
+      await (pause ?? breathe)();
     }
   }
 

@@ -2,11 +2,12 @@
 import { writeBackup } from '../../ledger/backup/write';
 import { dayAt } from '../../ledger/days';
 import { tablesOf, type Ledger } from '../../ledger/ledger';
-import { breathe, type Pace } from '../../ledger/pace';
+import type { Pace } from '../../ledger/pace';
 import type { Stamp } from '../../ledger/records';
 import { shelf } from '../device/shelf';
 import { loadLockRecord, type Seal } from '../lock/record';
 import { preferences } from '../preferences';
+import { whenQuiet } from '../quiet';
 import { device, store } from '../store';
 
 export type BackupReason = 'daily' | 'restore' | 'import';
@@ -67,5 +68,5 @@ export async function keepDailyBackup(): Promise<void> {
   const backups = await listAutomaticBackups();
   if (backups.some(({ reason, madeAt }) => reason === 'daily' && dayAt(new Date(madeAt)) === today)) return;
   const ledger = await store.whole();
-  if (ledger.accounts.length + ledger.premises.length > 0) await keepAutomaticBackup(ledger, 'daily', breathe);
+  if (ledger.accounts.length + ledger.premises.length > 0) await keepAutomaticBackup(ledger, 'daily', whenQuiet);
 }

@@ -65,8 +65,9 @@ test('with every linked library’s manifest merged in, Android is asked only fo
 
 // Expo makes no iOS project on Windows.
 (process.platform === 'win32' ? test.skip : test)(
-  'iOS is asked only for the microphone and speech, with a reason for each',
+  'iOS is asked only for the microphone and speech, with a reason for each, and backs the ledger up with its files',
   () => {
+    expect(read('ios/Tallyhouse/Info.plist')).toMatch(/ExcludeFromBackup<\/key>\s*<false/);
     const asked = read('ios/Tallyhouse/Info.plist').matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g);
     expect(Object.fromEntries([...asked].map(([, what, why]) => [what, why]))).toEqual({
       Microphone: expect.stringContaining('operation'),

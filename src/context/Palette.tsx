@@ -1,8 +1,9 @@
 // The colours in force, and style sheets that depend on them.
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 import { useStore } from 'zustand';
+import { setNativeTheme } from '../services/device/nativeTheme';
 import { preferences } from '../services/preferences';
 import { DARK, LIGHT, type Colors } from '../styles/colors';
 
@@ -10,6 +11,7 @@ const ColorsInForce = createContext<Colors>(LIGHT);
 
 export function Palette({ children }: { children: ReactNode }): ReactNode {
   const chosen = useStore(preferences.state, ({ value }) => value.theme);
+  useEffect(() => setNativeTheme(chosen), [chosen]);
   const system = useColorScheme();
   return (
     <ColorsInForce value={(chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT}>{children}</ColorsInForce>

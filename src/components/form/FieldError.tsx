@@ -1,5 +1,6 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View, type HostInstance } from 'react-native';
+import { useAnnounced } from '../../hooks/useAnnounced';
 import { Words } from '../Words';
 import { Reveal } from './FormScroll';
 
@@ -10,6 +11,7 @@ export function FieldError({ text }: { text: string | undefined }): ReactNode {
   useEffect(() => {
     if (text) reveal?.(line.current);
   }, [text, reveal]);
+  useAnnounced(text);
   if (!text) return null;
   return (
     <View ref={line} collapsable={false}>

@@ -38,3 +38,7 @@ export function requireParsable(text: string): void {
   const deletedOrTemplates = occurrences(text, /"deleted"\s*:\s*true|"frequency"\s*:/g);
   if (movements - deletedOrTemplates > MAX_OPERATIONS) refuse('problems.tooManyOperations', { max: MAX_OPERATIONS });
 }
+
+export function checkSize(bytes: number): number {
+  return bytes > MAX_FILE_MEGABYTES * 2 ** 20 ? refuse('problems.fileTooLarge', { max: MAX_FILE_MEGABYTES }) : bytes;
+}

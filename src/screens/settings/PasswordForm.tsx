@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { FormSheet } from '../../components/form/FormSheet';
 import { Notice } from '../../components/Notice';
 import type { Close } from '../../components/overlay/stack';
 import { showToast } from '../../components/overlay/Toast';
 import { useForm } from '../../hooks/useForm';
-import type { Credential } from '../../services/lock/credential';
 import { setPassword, type PasswordInput } from '../../services/lock/password';
+import { lockRecord } from '../../services/lock/record';
 import { t } from '../../services/texts';
 import { AttemptField } from '../lock/AttemptField';
 import { PasswordField } from '../lock/PasswordField';
 import { useWait } from '../lock/useWait';
 
-/** Sets the password, or changes the `current` one. */
-export function PasswordForm({ current, close }: { current: Credential | null; close: Close }): ReactNode {
+/** Sets the password, or changes the current one. */
+export function PasswordForm({ close }: { close: Close }): ReactNode {
+  const current = useStore(lockRecord, (record) => record?.password ?? null);
   const form = useForm<PasswordInput>({ password: '', next: '', repeated: '' });
   const wait = useWait(current);
   const save = async (input: PasswordInput): Promise<void> => {

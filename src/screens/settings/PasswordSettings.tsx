@@ -26,7 +26,7 @@ export function PasswordSettings(): ReactNode {
         icon="lock-closed-outline"
         label={t(current ? 'settings.changePassword' : 'settings.setPassword')}
         detail={t('settings.passwordHint')}
-        onPress={() => present((close) => <PasswordForm current={current} close={close} />)}
+        onPress={() => present((close) => <PasswordForm close={close} />)}
         testID="set-password"
       />
       {current && (

@@ -2,12 +2,13 @@
 import pRetry from 'p-retry';
 import { v4 as newId } from 'uuid';
 import { z } from 'zod';
+import { checkSize } from '../../ledger/backup/size';
 import { Cancelled } from '../../ledger/pace';
 import { Busy, Unreachable, type Drive, type NewFile, type Tokens } from './drive';
 import { API } from './google';
 import { REPLY_WITHIN_MS } from './network';
 import { bodyOf, sender } from './request';
-import { checkSize, upload } from './upload';
+import { upload } from './upload';
 
 const FILES = `${API}/drive/v3/files`;
 const PATIENCE = { replyWithinMs: REPLY_WITHIN_MS, firstPauseMs: 500 };

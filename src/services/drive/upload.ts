@@ -1,16 +1,12 @@
 // Drive's three ways of taking a file's content.
 import { v4 as newId } from 'uuid';
-import { MAX_FILE_MEGABYTES } from '../../ledger/limits';
+import { checkSize } from '../../ledger/backup/size';
 import { refuse } from '../../ledger/refusal';
 import { API } from './google';
 import type { Reply, Send } from './request';
 
 const MAX_SIMPLE_BYTES = 5_000_000;
 const JSON_TYPE = 'application/json; charset=UTF-8';
-
-export function checkSize(bytes: number): number {
-  return bytes > MAX_FILE_MEGABYTES * 2 ** 20 ? refuse('problems.fileTooLarge', { max: MAX_FILE_MEGABYTES }) : bytes;
-}
 
 /** Replaces the content of the file with this `id`, or makes a file with this `metadata`. */
 type Target = { readonly id: string } | { readonly metadata: object };

@@ -1,6 +1,6 @@
 // Lets the user pick a file and reads it as text.
 import { getDocumentAsync } from 'expo-document-picker';
-import { MAX_FILE_MEGABYTES } from '../../ledger/limits';
+import { checkSize } from '../../ledger/backup/size';
 import { Cancelled } from '../../ledger/pace';
 import { refuse } from '../../ledger/refusal';
 import { pickedBytes } from './pickedBytes';
@@ -9,7 +9,7 @@ export async function pickText(): Promise<string> {
   // Any type: phones disagree on the MIME types of JSON and CSV, so the readers judge the content.
   const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true, base64: false })).assets?.[0];
   if (!asset) throw new Cancelled();
-  if ((asset.size ?? 0) > MAX_FILE_MEGABYTES * 2 ** 20) refuse('problems.fileTooLarge', { max: MAX_FILE_MEGABYTES });
+  checkSize(asset.size ?? 0);
   const bytes = await pickedBytes(asset);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

@@ -4,7 +4,7 @@ import { perTable, type TableName } from '../ledger/records';
 import { refuse } from '../ledger/refusal';
 
 export const HEAD_KEY = 'ledger';
-export const PAGE_PREFIX = 'page/';
+const PAGE_PREFIX = 'page/';
 
 const STORAGE_FORMAT = 1;
 /** On iOS a value of this length has a file that is replaced atomically. Shrinking below it takes two steps. */

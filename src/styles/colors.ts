@@ -99,7 +99,7 @@ export const SWATCHES = {
 /** A colour for the record after `count` others, far round the wheel from the one before. */
 export function suggestedSwatch(count: number): string {
   const all = Object.values(SWATCHES);
-  return all[(5 + count * 7) % all.length] ?? SWATCHES.blue;
+  return all[(5 + count * 11) % all.length] ?? SWATCHES.blue;
 }
 
 /** A wash of a colour. Only the plain text tone keeps its contrast on every one. */

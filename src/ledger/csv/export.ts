@@ -1,5 +1,4 @@
 // Writes operations as CSV, oldest first.
-import { weakMapMemoize } from 'reselect';
 import { selectCategoryTree } from '../categoryTree';
 import type { OperationFilter } from '../filter/filter';
 import { matchingOperations } from '../filter/matching';
@@ -33,13 +32,14 @@ export async function operationsCsv(ledger: Ledger, filter: OperationFilter, pac
     const atPar = target.currencyCode !== source.currencyCode && isSameNumber(amount, targetAmount);
     return atPar || unclear.has(target) ? withCurrency(target) : target.name;
   };
-  // Only users' text can need quotes, and names repeat. Passing every cell through Papa takes three times as long.
-  const nameCell = weakMapMemoize(csvCell);
+  // Only users' text can need quotes, and names and notes repeat. Every cell through Papa takes far longer.
+  const written = new Map<string, string>();
+  const cell = (text: string): string => written.get(text) ?? (written.set(text, csvCell(text)).get(text) as string);
   const lineOf = (operation: Operation): string => {
     const { date, type, amount, accountId, targetAmount = '', note } = operation;
     const source = accountsById.get(accountId) as Account;
-    const named = `${nameCell(source.name)},${nameCell(categoryCell(operation))},${nameCell(targetCell(operation, source))}`;
-    return `${date},${type},${amount},${source.currencyCode},${named},${targetAmount},${csvCell(note)}${LINE_END}`;
+    const named = `${cell(source.name)},${cell(categoryCell(operation))},${cell(targetCell(operation, source))}`;
+    return `${date},${type},${amount},${source.currencyCode},${named},${targetAmount},${cell(note)}${LINE_END}`;
   };
 
   const operations = matchingOperations(ledger, filter).reverse();

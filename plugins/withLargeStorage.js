@@ -1,4 +1,4 @@
-// Lifts AsyncStorage's 6 MB cap on Android. A restore briefly holds two ledgers of up to 500,000 operations each.
+// Lifts AsyncStorage's 6 MB cap on Android. A restore briefly holds two ledgers of the largest size.
 const { AndroidConfig } = require('expo/config-plugins');
 
 module.exports = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin(

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touch } from '../../components/Touch';
 import { Words } from '../../components/Words';

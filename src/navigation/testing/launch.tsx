@@ -5,13 +5,11 @@ import { closeAllOverlays } from '../../components/overlay/stack';
 import { hideToast } from '../../components/overlay/Toast';
 import type { Tables } from '../../ledger/records';
 import { unhurried } from '../../ledger/testing/samples';
-import { editorMemory } from '../../services/editorMemory';
 import { store } from '../../services/store';
 
 export async function launch(tables: Tables, firstTestId = 'add-operation') {
   closeAllOverlays();
   hideToast();
-  await editorMemory.update(() => ({ draft: null, lastAccountId: '' }));
   await store.replace(tables, unhurried);
   await render(<App />);
   await screen.findByTestId(firstTestId, {}, { timeout: 30_000 });

@@ -7,6 +7,7 @@ import { account, category, tablesWith } from '../../ledger/testing/samples';
 import { launch } from '../../navigation/testing/launch';
 import { repository } from '../../services/device/repository';
 import { shelf } from '../../services/device/shelf';
+import { editorMemory } from '../../services/editorMemory';
 import { device } from '../../services/store';
 import { LedgerStore } from '../../storage/ledgerStore';
 
@@ -18,6 +19,7 @@ async function press(...testIds) {
 const stored = async () => tablesOf(await new LedgerStore(repository, shelf, device).whole()).operations;
 
 beforeEach(async () => {
+  await editorMemory.update(() => ({ draft: null, lastAccountId: '' }));
   await launch(tablesWith({ accounts: [account('Cash', 'EUR', '100.00')], categories: [category('Food')] }));
   await press('add-operation', 'key-3', 'key-0');
 });

@@ -23,6 +23,11 @@ export function askToDiscard(): Promise<boolean> {
   });
 }
 
+/** Leaves at once where nothing is typed, after a question where something is, and never during a save. */
+export async function leaveForm({ busy, dirty }: { busy: boolean; dirty: boolean }, close: () => void): Promise<void> {
+  if (!busy && (!dirty || (await askToDiscard()))) close();
+}
+
 /** A sheet with Cancel and Save, which asks before it throws typed text away. */
 export function FormSheet<Values>({
   form,
@@ -31,9 +36,7 @@ export function FormSheet<Values>({
   saveLabel = t('common.save'),
   ...sheet
 }: Props<Values>): ReactNode {
-  const leave = async (): Promise<void> => {
-    if (!form.busy && (!form.dirty || (await askToDiscard()))) onClose();
-  };
+  const leave = (): Promise<void> => leaveForm(form, onClose);
   return (
     <Sheet
       {...sheet}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { shallow } from 'zustand/shallow';
 import { Chip } from '../../components/Chip';
-import { askToDiscard } from '../../components/form/FormSheet';
+import { leaveForm } from '../../components/form/FormSheet';
 import { Notice } from '../../components/Notice';
 import type { Close } from '../../components/overlay/stack';
 import { offerUndo } from '../../components/overlay/undoable';
@@ -68,9 +68,8 @@ export function OperationEditor({ draft, resumed, close }: Props): ReactNode {
     setUntouched(next);
     change(next);
   };
-  const leave = async (request?: DraftRequest): Promise<void> => {
-    if (!form.busy && (!typedText || (await askToDiscard()))) close(request);
-  };
+  const leave = (request?: DraftRequest): Promise<void> =>
+    leaveForm({ busy: form.busy, dirty: typedText }, () => close(request));
 
   const touched = values.type === 'transfer' ? [values.accountId, values.targetAccountId] : [values.accountId];
   const remarks = touched.flatMap((id) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Chip } from '../../components/Chip';
-import { askToDiscard } from '../../components/form/FormSheet';
+import { leaveForm } from '../../components/form/FormSheet';
 import { askToConfirm } from '../../components/overlay/ask';
 import type { Close } from '../../components/overlay/stack';
 import { offerUndo, runUndoable } from '../../components/overlay/undoable';
@@ -65,9 +65,6 @@ export function TemplateEditor({ initial, close }: Props): ReactNode {
   const remove = async (templateId: string): Promise<void> => {
     if (await runUndoable(deleteTemplate(templateId), t('templates.deleted'))) close();
   };
-  const leave = async (): Promise<void> => {
-    if (!form.busy && (!form.dirty || (await askToDiscard()))) close();
-  };
 
   return (
     <EntrySheet
@@ -82,7 +79,7 @@ export function TemplateEditor({ initial, close }: Props): ReactNode {
         )
       }
       onSave={() => form.submit(save)}
-      onClose={leave}
+      onClose={() => leaveForm(form, close)}
     />
   );
 }
